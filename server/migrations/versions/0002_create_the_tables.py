@@ -1,0 +1,731 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("member", "staff", name="memberrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "suspended",
+                name="memberstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("tr", "en", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("notify_orders", sa.Boolean(), nullable=False),
+        sa.Column("notify_listings", sa.Boolean(), nullable=False),
+        sa.Column("notify_support", sa.Boolean(), nullable=False),
+        sa.Column("notify_by_email", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_members_auth_subject")),
+        sa.UniqueConstraint("email", name=op.f("uq_members_email")),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", "iban_change", name="codepurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("previous_refresh_token_hash", sa.Text(), nullable=True),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_auth_sessions_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint(
+            "previous_refresh_token_hash", name=op.f("uq_auth_sessions_previous_refresh_token_hash")
+        ),
+        sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_auth_sessions_refresh_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "account",
+                "orders",
+                "listings",
+                "support",
+                name="notificationtopic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "target",
+            sa.Enum(
+                "order",
+                "thread",
+                "offer",
+                "listing",
+                "wallet",
+                "profile",
+                name="notificationtarget",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at_id"),
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "pharmacies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("license_no", sa.Text(), nullable=False),
+        sa.Column("tax_no", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("phone_verified", sa.Boolean(), nullable=False),
+        sa.Column("iban", sa.Text(), nullable=False),
+        sa.Column("license_doc_path", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_pharmacies_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pharmacies")),
+        sa.UniqueConstraint("member_id", name=op.f("uq_pharmacies_member_id")),
+    )
+    op.create_index(op.f("ix_pharmacies_iban"), "pharmacies", ["iban"], unique=False)
+    op.create_index(op.f("ix_pharmacies_license_no"), "pharmacies", ["license_no"], unique=False)
+    op.create_index(op.f("ix_pharmacies_tax_no"), "pharmacies", ["tax_no"], unique=False)
+    op.create_index(
+        "uq_pharmacies_verified_license_no",
+        "pharmacies",
+        ["license_no"],
+        unique=True,
+        postgresql_where="verified_at IS NOT NULL",
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gtin", sa.String(length=14), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "form",
+            sa.Enum(
+                "bottle",
+                "box",
+                "tube",
+                "pump",
+                "jar",
+                "dropper",
+                name="productform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "supplements",
+                "skin_care",
+                "hair_care",
+                "mother_and_baby",
+                "oral_care",
+                "personal_care",
+                "medical_supplies",
+                name="productcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "restricted",
+                name="productreviewstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_products_created_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("gtin", name=op.f("uq_products_gtin")),
+    )
+    op.create_table(
+        "staff_decisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "approve_application",
+                "reject_application",
+                "approve_iban",
+                "reject_iban",
+                "suspend_member",
+                "reinstate_member",
+                "approve_product",
+                "restrict_product",
+                "refund_dispute",
+                "release_dispute",
+                "retry_transfer",
+                name="staffaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_staff_decisions_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["members.id"], name=op.f("fk_staff_decisions_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_decisions")),
+    )
+    op.create_index(
+        op.f("ix_staff_decisions_member_id"), "staff_decisions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "checkouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "paid", "cancelled", name="checkoutstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("total_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_pharmacy_id"], ["pharmacies.id"], name=op.f("fk_checkouts_buyer_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkouts")),
+        sa.UniqueConstraint(
+            "buyer_pharmacy_id",
+            "idempotency_key",
+            name=op.f("uq_checkouts_buyer_pharmacy_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        "uq_checkouts_open",
+        "checkouts",
+        ["buyer_pharmacy_id"],
+        unique=True,
+        postgresql_where="status = 'open'",
+    )
+    op.create_table(
+        "iban_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("iban", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="ibanchangestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["pharmacies.id"], name=op.f("fk_iban_changes_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_iban_changes")),
+    )
+    op.create_index(
+        "uq_iban_changes_pending",
+        "iban_changes",
+        ["pharmacy_id"],
+        unique=True,
+        postgresql_where="status = 'pending'",
+    )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seller_pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("batch", sa.Text(), nullable=False),
+        sa.Column("expiry_date", sa.Date(), nullable=False),
+        sa.Column("qty_available", sa.Integer(), nullable=False),
+        sa.Column("list_unit_price_kurus", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "active",
+                "paused",
+                "sold_out",
+                "deleted",
+                name="offerstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "pause_reason",
+            sa.Enum(
+                "seller",
+                "expiry",
+                "order_cancelled",
+                "suspension",
+                "product_review",
+                "product_restricted",
+                name="pausereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("seller_city", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "supplements",
+                "skin_care",
+                "hair_care",
+                "mother_and_baby",
+                "oral_care",
+                "personal_care",
+                "medical_supplies",
+                name="productcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("best_min_qty", sa.Integer(), nullable=False),
+        sa.Column("best_unit_price_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("best_discount_tenths", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty_available >= 0", name=op.f("ck_offers_qty_available_not_negative")),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_offers_product_id")),
+        sa.ForeignKeyConstraint(
+            ["seller_pharmacy_id"], ["pharmacies.id"], name=op.f("fk_offers_seller_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(op.f("ix_offers_product_id"), "offers", ["product_id"], unique=False)
+    op.create_index(
+        op.f("ix_offers_seller_pharmacy_id_created_at_id"),
+        "offers",
+        ["seller_pharmacy_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "cart_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price_snapshot_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("qty_available_snapshot", sa.Integer(), nullable=False),
+        sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_cart_lines_member_id")
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_cart_lines_offer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cart_lines")),
+        sa.UniqueConstraint("member_id", "offer_id", name=op.f("uq_cart_lines_member_id_offer_id")),
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "number", sa.BigInteger(), sa.Identity(always=False, start=100001), nullable=False
+        ),
+        sa.Column("checkout_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("seller_pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_payment",
+                "paid",
+                "shipped",
+                "delivered",
+                "confirmed",
+                "disputed",
+                "refunded",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("goods_total_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("shipping_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("commission_basis_points", sa.Integer(), nullable=False),
+        sa.Column("commission_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("buyer_address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("seller_address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("restocked", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("shipping_deadline_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_cancel_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_dispute_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirm_reminder_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_confirm_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["buyer_pharmacy_id"], ["pharmacies.id"], name=op.f("fk_orders_buyer_pharmacy_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["checkout_id"], ["checkouts.id"], name=op.f("fk_orders_checkout_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["seller_pharmacy_id"], ["pharmacies.id"], name=op.f("fk_orders_seller_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
+    )
+    op.create_index(
+        op.f("ix_orders_buyer_pharmacy_id_created_at_id"),
+        "orders",
+        ["buyer_pharmacy_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_orders_checkout_id"), "orders", ["checkout_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_seller_pharmacy_id_created_at_id"),
+        "orders",
+        ["seller_pharmacy_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("checkout_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                name="paymentattemptstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("hosted_page_url", sa.Text(), nullable=True),
+        sa.Column("charged_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["checkout_id"], ["checkouts.id"], name=op.f("fk_payment_attempts_checkout_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
+        sa.UniqueConstraint("payment_ref", name=op.f("uq_payment_attempts_payment_ref")),
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_checkout_id"), "payment_attempts", ["checkout_id"], unique=False
+    )
+    op.create_table(
+        "price_tiers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("min_qty", sa.Integer(), nullable=False),
+        sa.Column("unit_price_kurus", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "min_qty >= 1 AND unit_price_kurus > 0", name=op.f("ck_price_tiers_positive")
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_price_tiers_offer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_tiers")),
+        sa.UniqueConstraint(
+            "offer_id",
+            "min_qty",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_price_tiers_offer_id_min_qty"),
+        ),
+    )
+    op.create_table(
+        "order_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "awaiting_payment",
+                "paid",
+                "shipped",
+                "delivered",
+                "confirmed",
+                "disputed",
+                "refunded",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "actor",
+            sa.Enum(
+                "buyer",
+                "seller",
+                "staff",
+                "system",
+                name="orderactor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_events")),
+    )
+    op.create_index(op.f("ix_order_events_order_id"), "order_events", ["order_id"], unique=False)
+    op.create_table(
+        "order_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("product_name", sa.Text(), nullable=False),
+        sa.Column("gtin", sa.Text(), nullable=False),
+        sa.Column("batch", sa.Text(), nullable=False),
+        sa.Column("expiry_date", sa.Date(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("list_unit_price_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("unit_price_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("discount_pct", sa.Numeric(precision=4, scale=1), nullable=False),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_order_lines_offer_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_lines_order_id")),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_order_lines_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_lines")),
+    )
+    op.create_index(op.f("ix_order_lines_offer_id"), "order_lines", ["offer_id"], unique=False)
+    op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("scheduled_for", sa.Date(), nullable=False),
+        sa.Column("amount_kurus", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled", "sent", "failed", name="transferstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payouts_order_id")),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["pharmacies.id"], name=op.f("fk_payouts_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_payouts_order_id")),
+    )
+    op.create_index(
+        op.f("ix_payouts_pharmacy_id_scheduled_for_id"),
+        "payouts",
+        ["pharmacy_id", "scheduled_for", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("checkout_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_ref", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_kurus", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled", "sent", "failed", name="transferstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["checkout_id"], ["checkouts.id"], name=op.f("fk_refunds_checkout_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_refunds_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_refunds_order_id")),
+    )
+    op.create_index(op.f("ix_refunds_checkout_id"), "refunds", ["checkout_id"], unique=False)
+    op.create_index(
+        "uq_refunds_whole_payment",
+        "refunds",
+        ["payment_ref"],
+        unique=True,
+        postgresql_where="order_id IS NULL",
+    )
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("attached_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_uploads_order_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_uploads_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+        sa.UniqueConstraint("path", name=op.f("uq_uploads_path")),
+    )
+    op.create_index(op.f("ix_uploads_order_id"), "uploads", ["order_id"], unique=False)
+    op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
+    op.drop_index(op.f("ix_uploads_order_id"), table_name="uploads")
+    op.drop_table("uploads")
+    op.drop_index(
+        "uq_refunds_whole_payment", table_name="refunds", postgresql_where="order_id IS NULL"
+    )
+    op.drop_index(op.f("ix_refunds_checkout_id"), table_name="refunds")
+    op.drop_table("refunds")
+    op.drop_index(op.f("ix_payouts_pharmacy_id_scheduled_for_id"), table_name="payouts")
+    op.drop_table("payouts")
+    op.drop_index(op.f("ix_order_lines_order_id"), table_name="order_lines")
+    op.drop_index(op.f("ix_order_lines_offer_id"), table_name="order_lines")
+    op.drop_table("order_lines")
+    op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
+    op.drop_table("order_events")
+    op.drop_table("price_tiers")
+    op.drop_index(op.f("ix_payment_attempts_checkout_id"), table_name="payment_attempts")
+    op.drop_table("payment_attempts")
+    op.drop_index(op.f("ix_orders_seller_pharmacy_id_created_at_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_checkout_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_buyer_pharmacy_id_created_at_id"), table_name="orders")
+    op.drop_table("orders")
+    op.drop_table("cart_lines")
+    op.drop_index(op.f("ix_offers_seller_pharmacy_id_created_at_id"), table_name="offers")
+    op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
+    op.drop_table("offers")
+    op.drop_index(
+        "uq_iban_changes_pending", table_name="iban_changes", postgresql_where="status = 'pending'"
+    )
+    op.drop_table("iban_changes")
+    op.drop_index("uq_checkouts_open", table_name="checkouts", postgresql_where="status = 'open'")
+    op.drop_table("checkouts")
+    op.drop_index(op.f("ix_staff_decisions_member_id"), table_name="staff_decisions")
+    op.drop_table("staff_decisions")
+    op.drop_table("products")
+    op.drop_index(
+        "uq_pharmacies_verified_license_no",
+        table_name="pharmacies",
+        postgresql_where="verified_at IS NOT NULL",
+    )
+    op.drop_index(op.f("ix_pharmacies_tax_no"), table_name="pharmacies")
+    op.drop_index(op.f("ix_pharmacies_license_no"), table_name="pharmacies")
+    op.drop_index(op.f("ix_pharmacies_iban"), table_name="pharmacies")
+    op.drop_table("pharmacies")
+    op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("verification_codes")
+    op.drop_table("members")

@@ -1,0 +1,1 @@
+"""Sign-in, tokens and the access rules of routes."""

@@ -1,0 +1,1 @@
+"""A member's application, profile and IBAN."""

@@ -1,0 +1,46 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from raftan.models.base import CreatedAt, UuidModel
+
+
+class ProductCategory(StrEnum):
+    SUPPLEMENTS = "supplements"
+    SKIN_CARE = "skin_care"
+    HAIR_CARE = "hair_care"
+    MOTHER_AND_BABY = "mother_and_baby"
+    ORAL_CARE = "oral_care"
+    PERSONAL_CARE = "personal_care"
+    MEDICAL_SUPPLIES = "medical_supplies"
+
+
+class ProductForm(StrEnum):
+    """The package's shape."""
+
+    BOTTLE = "bottle"
+    BOX = "box"
+    TUBE = "tube"
+    PUMP = "pump"
+    JAR = "jar"
+    DROPPER = "dropper"
+
+
+class ProductReviewStatus(StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    RESTRICTED = "restricted"
+
+
+class Product(UuidModel):
+    __tablename__ = "products"
+
+    gtin: Mapped[str] = mapped_column(String(14), unique=True)
+    name: Mapped[str]
+    form: Mapped[ProductForm | None]
+    category: Mapped[ProductCategory]
+    review_status: Mapped[ProductReviewStatus] = mapped_column(default=ProductReviewStatus.PENDING)
+    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,103 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from raftan.i18n import Language
+from raftan.models.base import CreatedAt, UuidModel
+
+
+class MemberRole(StrEnum):
+    MEMBER = "member"
+    STAFF = "staff"
+
+
+class MemberStatus(StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    SUSPENDED = "suspended"
+
+
+class IbanChangeStatus(StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class Member(UuidModel):
+    __tablename__ = "members"
+
+    auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: str(uuid4()))
+    # Stored in lower case. Account deletion sets it to NULL.
+    email: Mapped[str | None] = mapped_column(unique=True)
+    role: Mapped[MemberRole] = mapped_column(default=MemberRole.MEMBER)
+    status: Mapped[MemberStatus] = mapped_column(default=MemberStatus.PENDING)
+    reject_reason: Mapped[str | None]
+    language: Mapped[Language] = mapped_column(default=Language.TR)
+    notify_orders: Mapped[bool] = mapped_column(default=True)
+    notify_listings: Mapped[bool] = mapped_column(default=True)
+    notify_support: Mapped[bool] = mapped_column(default=True)
+    notify_by_email: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[CreatedAt]
+    deleted_at: Mapped[datetime | None]
+
+    pharmacy: Mapped["Pharmacy | None"] = relationship(back_populates="member")
+
+
+class Pharmacy(UuidModel):
+    __tablename__ = "pharmacies"
+    __table_args__ = (
+        Index(
+            "uq_pharmacies_verified_license_no",
+            "license_no",
+            unique=True,
+            postgresql_where="verified_at IS NOT NULL",
+        ),
+    )
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), unique=True)
+    name: Mapped[str]
+    license_no: Mapped[str] = mapped_column(index=True)
+    tax_no: Mapped[str] = mapped_column(index=True)
+    city: Mapped[str]
+    district: Mapped[str]
+    address: Mapped[str]
+    phone: Mapped[str]
+    phone_verified: Mapped[bool] = mapped_column(default=False)
+    iban: Mapped[str] = mapped_column(index=True)
+    # The `path` of the Upload that holds the licence.
+    license_doc_path: Mapped[str | None]
+    submitted_at: Mapped[CreatedAt]
+    terms_accepted_at: Mapped[CreatedAt]
+    verified_at: Mapped[datetime | None]
+    rating_count: Mapped[int] = mapped_column(default=0)
+    rating_sum: Mapped[int] = mapped_column(default=0)
+
+    member: Mapped[Member] = relationship(back_populates="pharmacy")
+
+    @property
+    def rating_average(self) -> float | None:
+        return self.rating_sum / self.rating_count if self.rating_count else None
+
+
+class IbanChange(UuidModel):
+    __tablename__ = "iban_changes"
+    __table_args__ = (
+        Index(
+            "uq_iban_changes_pending",
+            "pharmacy_id",
+            unique=True,
+            postgresql_where="status = 'pending'",
+        ),
+    )
+
+    pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))
+    iban: Mapped[str]
+    status: Mapped[IbanChangeStatus] = mapped_column(default=IbanChangeStatus.PENDING)
+    reject_reason: Mapped[str | None]
+    created_at: Mapped[CreatedAt]
+
+    pharmacy: Mapped[Pharmacy] = relationship()

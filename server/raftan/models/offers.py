@@ -1,0 +1,75 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from raftan.clock import get_current_time
+from raftan.models.base import CreatedAt, Kurus, UuidModel
+from raftan.models.catalog import Product, ProductCategory
+from raftan.models.members import Pharmacy
+
+
+class OfferStatus(StrEnum):
+    DRAFT = "draft"
+    ACTIVE = "active"
+    PAUSED = "paused"
+    SOLD_OUT = "sold_out"
+    DELETED = "deleted"
+
+
+class PauseReason(StrEnum):
+    SELLER = "seller"
+    EXPIRY = "expiry"
+    ORDER_CANCELLED = "order_cancelled"
+    SUSPENSION = "suspension"
+    PRODUCT_REVIEW = "product_review"
+    PRODUCT_RESTRICTED = "product_restricted"
+
+
+class Offer(UuidModel):
+    __tablename__ = "offers"
+    __table_args__ = (
+        CheckConstraint("qty_available >= 0", name="qty_available_not_negative"),
+        Index(None, "seller_pharmacy_id", "created_at", "id"),
+    )
+
+    seller_pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), index=True)
+    batch: Mapped[str]
+    expiry_date: Mapped[date]
+    qty_available: Mapped[int]
+    list_unit_price_kurus: Mapped[Kurus]
+    status: Mapped[OfferStatus]
+    pause_reason: Mapped[PauseReason | None]
+    created_at: Mapped[CreatedAt]
+    updated_at: Mapped[datetime] = mapped_column(
+        default=get_current_time, onupdate=get_current_time
+    )
+
+    # Denormalized for search. `offers.pricing.update_best_price` maintains the `best_*` columns.
+    seller_city: Mapped[str]
+    category: Mapped[ProductCategory]
+    best_min_qty: Mapped[int]
+    best_unit_price_kurus: Mapped[Kurus]
+    best_discount_tenths: Mapped[int]
+
+    seller: Mapped[Pharmacy] = relationship()
+    product: Mapped[Product] = relationship()
+    tiers: Mapped[list["PriceTier"]] = relationship(
+        order_by="PriceTier.min_qty", cascade="all, delete-orphan"
+    )
+
+
+class PriceTier(UuidModel):
+    __tablename__ = "price_tiers"
+    __table_args__ = (
+        # Deferred, because replacing an offer's tiers inserts before it deletes.
+        UniqueConstraint("offer_id", "min_qty", deferrable=True, initially="DEFERRED"),
+        CheckConstraint("min_qty >= 1 AND unit_price_kurus > 0", name="positive"),
+    )
+
+    offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"))
+    min_qty: Mapped[int]
+    unit_price_kurus: Mapped[Kurus]

@@ -1,0 +1,116 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from raftan.models.base import CreatedAt, Kurus, UuidModel
+from raftan.models.catalog import Product
+from raftan.models.checkout import Checkout
+from raftan.models.members import Pharmacy
+
+
+class OrderStatus(StrEnum):
+    AWAITING_PAYMENT = "awaiting_payment"
+    PAID = "paid"
+    SHIPPED = "shipped"
+    DELIVERED = "delivered"
+    CONFIRMED = "confirmed"
+    DISPUTED = "disputed"
+    REFUNDED = "refunded"
+    CANCELLED = "cancelled"
+
+
+# The platform holds the buyer's money while an order has one of these statuses.
+HELD_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED, OrderStatus.DISPUTED)
+
+
+class OrderActor(StrEnum):
+    BUYER = "buyer"
+    SELLER = "seller"
+    STAFF = "staff"
+    SYSTEM = "system"
+
+
+class Order(UuidModel):
+    __tablename__ = "orders"
+    __table_args__ = (
+        Index(None, "buyer_pharmacy_id", "created_at", "id"),
+        Index(None, "seller_pharmacy_id", "created_at", "id"),
+    )
+
+    number: Mapped[int] = mapped_column(BigInteger, Identity(start=100_001), unique=True)
+    checkout_id: Mapped[UUID] = mapped_column(ForeignKey("checkouts.id"), index=True)
+    buyer_pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))
+    seller_pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))
+    status: Mapped[OrderStatus] = mapped_column(default=OrderStatus.AWAITING_PAYMENT)
+    goods_total_kurus: Mapped[Kurus]
+    shipping_kurus: Mapped[Kurus]
+    commission_basis_points: Mapped[int]
+    commission_kurus: Mapped[Kurus]
+    payment_ref: Mapped[str | None]
+    # The fields of `gateways.carrier.Address`, as they were at checkout.
+    buyer_address: Mapped[dict[str, Any]]
+    seller_address: Mapped[dict[str, Any]]
+    restocked: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreatedAt]
+    paid_at: Mapped[datetime | None]
+    confirmed_at: Mapped[datetime | None]
+    shipping_deadline_at: Mapped[datetime | None]
+    auto_cancel_at: Mapped[datetime | None]
+    auto_dispute_at: Mapped[datetime | None]
+    confirm_reminder_at: Mapped[datetime | None]
+    auto_confirm_at: Mapped[datetime | None]
+
+    checkout: Mapped[Checkout] = relationship()
+    buyer: Mapped[Pharmacy] = relationship(foreign_keys=[buyer_pharmacy_id])
+    seller: Mapped[Pharmacy] = relationship(foreign_keys=[seller_pharmacy_id])
+    lines: Mapped[list["OrderLine"]] = relationship(
+        order_by="(OrderLine.product_name, OrderLine.id)"
+    )
+    events: Mapped[list["OrderEvent"]] = relationship(order_by="OrderEvent.sequence_number")
+
+    @property
+    def total_kurus(self) -> int:
+        return self.goods_total_kurus + self.shipping_kurus
+
+    @property
+    def payout_kurus(self) -> int:
+        return self.goods_total_kurus - self.commission_kurus
+
+
+class OrderLine(UuidModel):
+    __tablename__ = "order_lines"
+
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
+    offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"), index=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    product_name: Mapped[str]
+    gtin: Mapped[str]
+    batch: Mapped[str]
+    expiry_date: Mapped[date]
+    qty: Mapped[int]
+    list_unit_price_kurus: Mapped[Kurus]
+    unit_price_kurus: Mapped[Kurus]
+    discount_pct: Mapped[Decimal] = mapped_column(Numeric(4, 1))
+
+    product: Mapped[Product] = relationship()
+
+    @property
+    def total_kurus(self) -> int:
+        return self.qty * self.unit_price_kurus
+
+
+class OrderEvent(UuidModel):
+    """One entry of the order's timeline: the status that it entered."""
+
+    __tablename__ = "order_events"
+
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
+    status: Mapped[OrderStatus]
+    actor: Mapped[OrderActor]
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,1 @@
+"""The notification inbox, and delivery by push and e-mail."""

@@ -1,0 +1,1 @@
+"""Offers: pricing, stock, listing and search."""

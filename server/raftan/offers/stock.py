@@ -1,0 +1,50 @@
+"""Changes of an offer's stock by orders. The caller holds the offer's row lock and commits."""
+
+from collections.abc import Iterable
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload, selectinload
+
+from raftan.app_context import get_settings
+from raftan.clock import get_current_date
+from raftan.database import session, with_row_lock
+from raftan.models.offers import Offer, OfferStatus, PauseReason
+from raftan.offers.pricing import update_best_price
+
+
+def get_earliest_sellable_expiry() -> date:
+    return get_current_date() + timedelta(days=get_settings().min_shelf_life_days)
+
+
+def lock_offers(offer_ids: Iterable[UUID]) -> dict[UUID, Offer]:
+    """Lock the offers in id order, which prevents deadlocks between overlapping sets."""
+    statement = (
+        select(Offer)
+        .where(Offer.id.in_(list(offer_ids)))
+        .order_by(Offer.id)
+        .options(selectinload(Offer.tiers), joinedload(Offer.product, innerjoin=True))
+    )
+    return {offer.id: offer for offer in session.scalars(with_row_lock(statement))}
+
+
+def reserve_stock(offer: Offer, qty: int) -> None:
+    offer.qty_available -= qty
+    if offer.qty_available == 0:
+        offer.status = OfferStatus.SOLD_OUT
+    update_best_price(offer)
+
+
+def restore_stock(offer: Offer, qty: int) -> None:
+    offer.qty_available += qty
+    if offer.status is OfferStatus.SOLD_OUT:
+        offer.status = OfferStatus.ACTIVE
+    update_best_price(offer)
+
+
+def pause_offer(offer: Offer, reason: PauseReason) -> None:
+    """Pause an active or sold-out offer; restored stock does not reactivate a paused one."""
+    if offer.status in (OfferStatus.ACTIVE, OfferStatus.SOLD_OUT):
+        offer.status = OfferStatus.PAUSED
+        offer.pause_reason = reason

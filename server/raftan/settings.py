@@ -1,0 +1,59 @@
+"""Every setting of the server, read from environment variables of the same name."""
+
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    # Infrastructure
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+    redis_url: str
+    redis_key_prefix: str = "raftan"
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    upload_directory: Path
+
+    # Mail
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_use_tls: bool = True
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+    # Accounts
+    privacy_notice_url: str
+    membership_terms_url: str
+    access_token_minutes: int = 15
+    refresh_token_days: int = 90
+    verification_code_minutes: int = 10
+    verification_code_max_attempts: int = 5
+    code_rate_limit_per_email: str = "5 per 15 minutes; 20 per day"
+    code_rate_limit_per_ip: str = "30 per hour"
+    unattached_upload_hours: int = 24
+
+    # Notifications
+    unread_notification_email_minutes: int = 15
+
+    # Offers
+    min_shelf_life_days: int = 30
+    auto_pause_notice_days: int = 7
+
+    # Checkout
+    reservation_minutes: int = 30
+
+    # Orders
+    commission_basis_points: int = Field(default=500, ge=0, le=10_000)
+    shipping_deadline_business_days: int = 3
+    unshipped_cancel_business_days: int = 10
+    undelivered_dispute_business_days: int = 10
+    confirm_reminder_days: int = 5
+    auto_confirm_days: int = 7
+
+    # Payouts and refunds
+    payout_delay_business_days: int = 1
+    transfer_max_attempts: int = 8
