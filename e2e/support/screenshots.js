@@ -1,0 +1,89 @@
+const { expect } = require('@playwright/test');
+const { API_URL } = require('./environment');
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+
+const ERROR_BODY = {
+  code: 'internal_error',
+  message: 'Bizim tarafımızda bir sorun oluştu. Lütfen yeniden deneyin.',
+  field_errors: {},
+  details: {},
+};
+
+const saveScreenshot = async (page, name) => {
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${name}.png`,
+    animations: 'disabled',
+  });
+};
+
+const waitUntilLoaded = page =>
+  expect(
+    page.getByRole('progressbar', { name: /^(Yükleniyor|Loading)$/ }),
+  ).toHaveCount(0);
+
+/** Saves a loaded screen at the default size and on a small phone. */
+const saveLoadedScreenshots = async (page, name) => {
+  const viewport = page.viewportSize();
+  await waitUntilLoaded(page);
+  await saveScreenshot(page, name);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await saveScreenshot(page, `${name}-small`);
+  await page.setViewportSize(viewport);
+};
+
+/**
+ * Saves a screen's loading, failed, loaded and offline states. `openScreen` navigates to the screen
+ * for the first time, and `pathPattern` matches the API path that it loads.
+ */
+const saveQueryStateScreenshots = async (
+  page,
+  name,
+  pathPattern,
+  openScreen,
+) => {
+  const isScreenRequest = url =>
+    url.origin === API_URL && pathPattern.test(url.pathname);
+  let releaseRequests;
+  const released = new Promise(resolve => {
+    releaseRequests = resolve;
+  });
+  await page.route(isScreenRequest, async route => {
+    await released;
+    await route.fulfill({ status: 500, json: ERROR_BODY });
+  });
+
+  await openScreen();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await saveScreenshot(page, `${name}-loading`);
+
+  releaseRequests();
+  const retryButton = page
+    .getByRole('button', { name: 'Yeniden dene' })
+    .first();
+  await expect(retryButton).toBeVisible();
+  await saveScreenshot(page, `${name}-failed`);
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await retryButton.click();
+  await saveLoadedScreenshots(page, name);
+  await saveOfflineScreenshot(page, name);
+};
+
+const saveOfflineScreenshot = async (page, name) => {
+  await page.context().setOffline(true);
+  await expect(
+    page.getByText('Çevrimdışısınız').filter({ visible: true }).first(),
+  ).toBeVisible();
+  await saveScreenshot(page, `${name}-offline`);
+  await page.context().setOffline(false);
+};
+
+module.exports = {
+  saveLoadedScreenshots,
+  saveOfflineScreenshot,
+  saveQueryStateScreenshots,
+  saveScreenshot,
+};

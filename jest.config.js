@@ -1,0 +1,11 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setUp.js'],
+  // These packages publish ES modules to React Native.
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|react-error-boundary|standard-navigation))',
+  ],
+  testTimeout: 60000,
+};

@@ -1,0 +1,40 @@
+const { execSync } = require('node:child_process');
+const { defineConfig } = require('@playwright/test');
+const { PREVIEW_URL, STACK_ENVIRONMENT } = require('./e2e/support/environment');
+
+const findChromium = () =>
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium || command -v chromium-browser')
+    .toString()
+    .trim();
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  // Gateway faults and jobs are global to the server, so tests run one at a time.
+  workers: 1,
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'tr-TR',
+    timezoneId: 'Europe/Istanbul',
+    reducedMotion: 'reduce',
+    actionTimeout: 15000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testMatch: 'screenshots/*.spec.js' },
+  ],
+  webServer: {
+    command: 'node dev/start.js --e2e',
+    env: STACK_ENVIRONMENT,
+    wait: { stdout: /Raftan is ready/ },
+    timeout: 300000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
+  },
+});

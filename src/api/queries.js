@@ -1,0 +1,39 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import httpClient from './httpClient';
+
+/** The `meta` of a query whose data is stored for offline use. */
+export const PERSISTED = { isPersisted: true };
+
+/** The `meta` of a mutation whose screen shows the error, in place of the default toast. */
+export const INLINE_ERROR = { showsErrorInline: true };
+
+/** Pages through a keyset-paginated route. Pass the result to PagedList. */
+export const usePagedQuery = ({ queryKey, url, params, ...options }) =>
+  useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) =>
+      httpClient.get(url, { ...params, cursor: pageParam }, { signal }),
+    initialPageParam: null,
+    getNextPageParam: page => page.next_cursor,
+    ...options,
+  });
+
+/**
+ * A mutation that fetches the queries under the key roots in `invalidates` again. It does so after
+ * a failure too, since a conflict or a timeout can mean that the data changed.
+ */
+export const useApiMutation = ({ invalidates = [], ...options }) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...options,
+    onSettled: () => {
+      invalidates.forEach(resource =>
+        queryClient.invalidateQueries({ queryKey: [resource] }),
+      );
+    },
+  });
+};

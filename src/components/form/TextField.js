@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/theme';
+import BareInput from './BareInput';
+import FieldFrame from './FieldFrame';
+
+/** `trailing` is an element inside the outline. Other props go to the TextInput. */
+const TextField = ({
+  label,
+  error,
+  hint,
+  isInvalid,
+  fill,
+  trailing,
+  onBlur,
+  ...inputProps
+}) => {
+  const [isFocused, setIsFocused] = useState(false);
+
+  const handleBlur = () => {
+    setIsFocused(false);
+    onBlur?.();
+  };
+
+  return (
+    <FieldFrame
+      label={label}
+      error={error}
+      hint={hint}
+      isInvalid={isInvalid}
+      isFocused={isFocused}
+      fill={fill}
+    >
+      <BareInput
+        aria-label={label}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+      {trailing}
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 14 },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+});
+
+export default TextField;

@@ -1,0 +1,24 @@
+import { Switch } from 'react-native';
+import { palette } from '../../styles/theme';
+import ListRow from '../view/ListRow';
+
+const TRACK_COLORS = { false: palette.outline, true: palette.accent };
+
+const ToggleRow = ({ label, description, value, onChange, disabled }) => (
+  <ListRow
+    title={label}
+    subtitle={description}
+    trailing={
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={TRACK_COLORS}
+        thumbColor={palette.surface}
+      />
+    }
+  />
+);
+
+export default ToggleRow;

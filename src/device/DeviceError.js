@@ -1,0 +1,12 @@
+export default class DeviceError extends Error {
+  /**
+   * @param {'permission_denied' | 'unavailable' | 'failed'} code
+   * @param {{ cause?: Error, status?: number }} [options] `status` is a download's HTTP status.
+   */
+  constructor(code, { cause, status } = {}) {
+    super(`device operation failed: code=${code}`, { cause });
+    this.name = 'DeviceError';
+    this.code = code;
+    this.status = status;
+  }
+}

@@ -1,0 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribe = listener => onlineManager.subscribe(listener);
+
+const useIsOnline = () =>
+  useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+
+export default useIsOnline;

@@ -1,0 +1,55 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { useMemberQuery } from '../api/member';
+import { useSocket } from '../api/socket';
+import QueryFallback from '../components/view/QueryFallback';
+import { languageChanged } from '../redux/preferencesSlice';
+import useSystemNotifications from '../screens/authorized/notifications/useSystemNotifications';
+import { palette, spacing } from '../styles/theme';
+import AudienceStack from './AudienceStack';
+import { getAudience } from './screensByAudience';
+
+const SignedInNavigator = () => {
+  const dispatch = useDispatch();
+  const queryClient = useQueryClient();
+  const memberQuery = useMemberQuery();
+  const language = memberQuery.data?.language;
+  const audience = memberQuery.data && getAudience(memberQuery.data);
+  useSystemNotifications(useSocket());
+
+  useEffect(() => {
+    if (language) {
+      dispatch(languageChanged(language));
+    }
+  }, [dispatch, language]);
+
+  // A member without approval keeps no cached prices.
+  useEffect(() => {
+    if (audience && audience !== 'approved') {
+      queryClient.removeQueries({ type: 'inactive' });
+    }
+  }, [queryClient, audience]);
+
+  if (!audience) {
+    return (
+      <SafeAreaView style={styles.fallback}>
+        <QueryFallback query={memberQuery} placeholderShape="productList" />
+      </SafeAreaView>
+    );
+  }
+  return <AudienceStack audience={audience} />;
+};
+
+const styles = StyleSheet.create({
+  fallback: {
+    flex: 1,
+    overflow: 'hidden',
+    padding: spacing.lg,
+    backgroundColor: palette.canvas,
+  },
+});
+
+export default SignedInNavigator;

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import ScreenLayout from '../../../components/view/ScreenLayout';
+
+const OfferFeedScreen = () => {
+  const { t } = useTranslation();
+  return <ScreenLayout title={t('common.tabs.home')} />;
+};
+
+export default OfferFeedScreen;

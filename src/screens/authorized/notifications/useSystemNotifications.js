@@ -1,0 +1,3 @@
+const useSystemNotifications = () => {};
+
+export default useSystemNotifications;

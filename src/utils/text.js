@@ -1,0 +1,38 @@
+const ASCII_LETTERS = {
+  ç: 'c',
+  ğ: 'g',
+  ı: 'i',
+  ö: 'o',
+  ş: 's',
+  ü: 'u',
+  â: 'a',
+  î: 'i',
+  û: 'u',
+};
+
+/** Removes the differences of case and of Turkish letters, for matching. */
+export const foldText = text =>
+  text
+    .replace(/İ/g, 'i')
+    .toLowerCase()
+    .replace(/[çğıöşüâîû]/g, letter => ASCII_LETTERS[letter]);
+
+export const createMonogram = name =>
+  name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .replace(/i/g, 'İ')
+    .toUpperCase();
+
+/** Inserts a space after every `groupSize` characters: "104218" becomes "104 218". */
+export const groupCharacters = (value, groupSize) =>
+  String(value).replace(new RegExp(`(.{${groupSize}})(?=.)`, 'g'), '$1 ');
+
+export const formatOrderNumber = orderNumber => groupCharacters(orderNumber, 3);
+
+/** Returns a key for idempotent requests. It is unique per member, and not a secret. */
+export const createIdempotencyKey = () =>
+  `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;

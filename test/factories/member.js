@@ -1,0 +1,32 @@
+import { buildPharmacySummary, createId } from './common';
+
+export const buildMember = overrides => ({
+  id: createId(),
+  email: 'ayse@raftan.example',
+  role: 'member',
+  status: 'approved',
+  reject_reason: null,
+  language: 'tr',
+  pharmacy: {
+    ...buildPharmacySummary({ name: 'Çınar Eczanesi' }),
+    license_no: '3401928',
+    tax_no: '1234567890',
+    address: 'Örnek Mahallesi, Deneme Sokak No: 1',
+    phone: '+905550000000',
+    iban: 'TR809999900000000000000001',
+  },
+  ...overrides,
+});
+
+export const buildTokens = member => ({
+  member_id: member.id,
+  access_token: createId(),
+  refresh_token: createId(),
+});
+
+export const buildConfiguration = () => ({
+  privacy_notice_url: 'https://raftan.example/privacy',
+  membership_terms_url: 'https://raftan.example/terms',
+  commission_basis_points: 500,
+  min_shelf_life_days: 30,
+});
