@@ -26,6 +26,7 @@ DEFAULTS: dict[str, Any] = {
     "mail_sender": "Raftan <bilgi@raftan.example>",
     "privacy_notice_url": "https://raftan.example/aydinlatma-metni",
     "membership_terms_url": "https://raftan.example/uyelik-sozlesmesi",
+    "withholding_basis_points": 0,
     "code_rate_limit_per_email": "100 per minute",
     "code_rate_limit_per_ip": "1000 per minute",
 }

@@ -48,6 +48,7 @@ class Settings(BaseSettings):
 
     # Orders
     commission_basis_points: int = Field(default=500, ge=0, le=10_000)
+    withholding_basis_points: int = Field(ge=0, le=10_000)
     shipping_deadline_business_days: int = 3
     unshipped_cancel_business_days: int = 10
     undelivered_dispute_business_days: int = 10

@@ -201,6 +201,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("vat_percent", sa.Integer(), nullable=False),
         sa.Column(
             "review_status",
             sa.Enum(
@@ -443,6 +444,9 @@ def upgrade() -> None:
         sa.Column("shipping_kurus", sa.BigInteger(), nullable=False),
         sa.Column("commission_basis_points", sa.Integer(), nullable=False),
         sa.Column("commission_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("withholding_basis_points", sa.Integer(), nullable=False),
+        sa.Column("withholding_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("refunded_goods_kurus", sa.BigInteger(), nullable=False),
         sa.Column("payment_ref", sa.Text(), nullable=True),
         sa.Column("buyer_address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("seller_address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -580,6 +584,8 @@ def upgrade() -> None:
         sa.Column("batch", sa.Text(), nullable=False),
         sa.Column("expiry_date", sa.Date(), nullable=False),
         sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("refunded_qty", sa.Integer(), nullable=False),
+        sa.Column("vat_percent", sa.Integer(), nullable=False),
         sa.Column("list_unit_price_kurus", sa.BigInteger(), nullable=False),
         sa.Column("unit_price_kurus", sa.BigInteger(), nullable=False),
         sa.Column("discount_pct", sa.Numeric(precision=4, scale=1), nullable=False),

@@ -6,6 +6,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from raftan.models.base import CreatedAt, UuidModel
 
+VAT_PERCENTS = (1, 10, 20)
+DEFAULT_VAT_PERCENT = 20
+
 
 class ProductCategory(StrEnum):
     SUPPLEMENTS = "supplements"
@@ -41,6 +44,7 @@ class Product(UuidModel):
     name: Mapped[str]
     form: Mapped[ProductForm | None]
     category: Mapped[ProductCategory]
+    vat_percent: Mapped[int] = mapped_column(default=DEFAULT_VAT_PERCENT)
     review_status: Mapped[ProductReviewStatus] = mapped_column(default=ProductReviewStatus.PENDING)
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     created_at: Mapped[CreatedAt]

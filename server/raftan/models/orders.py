@@ -51,6 +51,10 @@ class Order(UuidModel):
     shipping_kurus: Mapped[Kurus]
     commission_basis_points: Mapped[int]
     commission_kurus: Mapped[Kurus]
+    withholding_basis_points: Mapped[int]
+    withholding_kurus: Mapped[Kurus]
+    # The goods that a partial dispute refunded. A full refund leaves it at 0.
+    refunded_goods_kurus: Mapped[Kurus] = mapped_column(default=0)
     payment_ref: Mapped[str | None]
     # The fields of `gateways.carrier.Address`, as they were at checkout.
     buyer_address: Mapped[dict[str, Any]]
@@ -79,7 +83,8 @@ class Order(UuidModel):
 
     @property
     def payout_kurus(self) -> int:
-        return self.goods_total_kurus - self.commission_kurus
+        kept_goods_kurus = self.goods_total_kurus - self.refunded_goods_kurus
+        return kept_goods_kurus - self.commission_kurus - self.withholding_kurus
 
 
 class OrderLine(UuidModel):
@@ -93,6 +98,8 @@ class OrderLine(UuidModel):
     batch: Mapped[str]
     expiry_date: Mapped[date]
     qty: Mapped[int]
+    refunded_qty: Mapped[int] = mapped_column(default=0)
+    vat_percent: Mapped[int]
     list_unit_price_kurus: Mapped[Kurus]
     unit_price_kurus: Mapped[Kurus]
     discount_pct: Mapped[Decimal] = mapped_column(Numeric(4, 1))

@@ -1,0 +1,1 @@
+"""Orders, with their shipments, disputes and ratings."""
