@@ -18,5 +18,9 @@ def get_current_date() -> date:
     return get_istanbul_date(get_current_time())
 
 
+def get_start_of_day(istanbul_date: date) -> datetime:
+    return datetime.combine(istanbul_date, time.min, ISTANBUL).astimezone(UTC)
+
+
 def get_end_of_day(istanbul_date: date) -> datetime:
     return datetime.combine(istanbul_date, time(23, 59, 59), ISTANBUL).astimezone(UTC)

@@ -58,3 +58,5 @@ class Settings(BaseSettings):
     # Payouts and refunds
     payout_delay_business_days: int = 1
     transfer_max_attempts: int = 8
+    # The first retry delay, which doubles with each attempt. It is also the worker's lease.
+    transfer_retry_minutes: int = Field(default=5, ge=5)

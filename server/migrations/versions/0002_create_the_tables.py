@@ -399,6 +399,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "seller_registrations",
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["pharmacies.id"], name=op.f("fk_seller_registrations_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("pharmacy_id", name=op.f("pk_seller_registrations")),
+    )
+    op.create_table(
         "cart_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -630,6 +639,16 @@ def upgrade() -> None:
         ["pharmacy_id", "scheduled_for", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_payouts_pharmacy_id_sent_at"), "payouts", ["pharmacy_id", "sent_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payouts_status_next_attempt_at"),
+        "payouts",
+        ["status", "next_attempt_at"],
+        unique=False,
+        postgresql_where="status <> 'sent'",
+    )
     op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -657,6 +676,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("order_id", name=op.f("uq_refunds_order_id")),
     )
     op.create_index(op.f("ix_refunds_checkout_id"), "refunds", ["checkout_id"], unique=False)
+    op.create_index(
+        op.f("ix_refunds_status_next_attempt_at"),
+        "refunds",
+        ["status", "next_attempt_at"],
+        unique=False,
+        postgresql_where="status <> 'sent'",
+    )
     op.create_index(
         "uq_refunds_whole_payment",
         "refunds",
@@ -691,8 +717,19 @@ def downgrade() -> None:
     op.drop_index(
         "uq_refunds_whole_payment", table_name="refunds", postgresql_where="order_id IS NULL"
     )
+    op.drop_index(
+        op.f("ix_refunds_status_next_attempt_at"),
+        table_name="refunds",
+        postgresql_where="status <> 'sent'",
+    )
     op.drop_index(op.f("ix_refunds_checkout_id"), table_name="refunds")
     op.drop_table("refunds")
+    op.drop_index(
+        op.f("ix_payouts_status_next_attempt_at"),
+        table_name="payouts",
+        postgresql_where="status <> 'sent'",
+    )
+    op.drop_index(op.f("ix_payouts_pharmacy_id_sent_at"), table_name="payouts")
     op.drop_index(op.f("ix_payouts_pharmacy_id_scheduled_for_id"), table_name="payouts")
     op.drop_table("payouts")
     op.drop_index(op.f("ix_order_lines_order_id"), table_name="order_lines")
@@ -708,6 +745,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_orders_buyer_pharmacy_id_created_at_id"), table_name="orders")
     op.drop_table("orders")
     op.drop_table("cart_lines")
+    op.drop_table("seller_registrations")
     op.drop_index(op.f("ix_offers_seller_pharmacy_id_created_at_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
     op.drop_table("offers")

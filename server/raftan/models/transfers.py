@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from raftan.models.base import CreatedAt, Kurus, UuidModel
+from raftan.models.base import Base, CreatedAt, Kurus, UuidModel
 from raftan.models.checkout import Checkout
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order
@@ -40,6 +40,7 @@ class Refund(TransferModel):
             unique=True,
             postgresql_where="order_id IS NULL",
         ),
+        Index(None, "status", "next_attempt_at", postgresql_where="status <> 'sent'"),
     )
 
     checkout_id: Mapped[UUID] = mapped_column(ForeignKey("checkouts.id"), index=True)
@@ -53,7 +54,11 @@ class Refund(TransferModel):
 
 class Payout(TransferModel):
     __tablename__ = "payouts"
-    __table_args__ = (Index(None, "pharmacy_id", "scheduled_for", "id"),)
+    __table_args__ = (
+        Index(None, "pharmacy_id", "scheduled_for", "id"),
+        Index(None, "pharmacy_id", "sent_at"),
+        Index(None, "status", "next_attempt_at", postgresql_where="status <> 'sent'"),
+    )
 
     pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), unique=True)
@@ -61,3 +66,12 @@ class Payout(TransferModel):
 
     pharmacy: Mapped[Pharmacy] = relationship()
     order: Mapped[Order] = relationship()
+
+
+class SellerRegistration(Base):
+    """The payment provider has an account for this pharmacy."""
+
+    __tablename__ = "seller_registrations"
+
+    pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"), primary_key=True)
+    created_at: Mapped[CreatedAt]

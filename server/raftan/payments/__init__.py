@@ -1,0 +1,1 @@
+"""Refunds and payouts: scheduling, sending and reconciliation."""
