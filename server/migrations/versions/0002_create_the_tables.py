@@ -362,6 +362,14 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("auto_pause_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "expiry_pricing",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("next_step_date", sa.Date(), nullable=True),
+        sa.Column("price_change_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("seller_city", sa.Text(), nullable=False),
@@ -390,6 +398,13 @@ def upgrade() -> None:
             ["seller_pharmacy_id"], ["pharmacies.id"], name=op.f("fk_offers_seller_pharmacy_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(
+        op.f("ix_offers_next_step_date"),
+        "offers",
+        ["next_step_date"],
+        unique=False,
+        postgresql_where="next_step_date IS NOT NULL",
     )
     op.create_index(op.f("ix_offers_product_id"), "offers", ["product_id"], unique=False)
     op.create_index(
@@ -748,6 +763,11 @@ def downgrade() -> None:
     op.drop_table("seller_registrations")
     op.drop_index(op.f("ix_offers_seller_pharmacy_id_created_at_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
+    op.drop_index(
+        op.f("ix_offers_next_step_date"),
+        table_name="offers",
+        postgresql_where="next_step_date IS NOT NULL",
+    )
     op.drop_table("offers")
     op.drop_index(
         "uq_iban_changes_pending", table_name="iban_changes", postgresql_where="status = 'pending'"

@@ -1,8 +1,10 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.clock import get_current_time
@@ -31,6 +33,7 @@ class PauseReason(StrEnum):
 class Offer(UuidModel):
     __tablename__ = "offers"
     __table_args__ = (
+        Index(None, "next_step_date", postgresql_where="next_step_date IS NOT NULL"),
         CheckConstraint("qty_available >= 0", name="qty_available_not_negative"),
         Index(None, "seller_pharmacy_id", "created_at", "id"),
     )
@@ -43,6 +46,12 @@ class Offer(UuidModel):
     list_unit_price_kurus: Mapped[Kurus]
     status: Mapped[OfferStatus]
     pause_reason: Mapped[PauseReason | None]
+    auto_pause_notified_at: Mapped[datetime | None]
+    # The steps, the minimum price and the seller's own tiers; `tiers` holds today's prices.
+    expiry_pricing: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    next_step_date: Mapped[date | None]
+    # The idempotency key of the last percentage price change.
+    price_change_key: Mapped[str | None]
     created_at: Mapped[CreatedAt]
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time

@@ -1,10 +1,10 @@
 """Changes of an offer's stock by orders. The caller holds the offer's row lock and commits."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from raftan.app_context import get_settings
@@ -18,15 +18,19 @@ def get_earliest_sellable_expiry() -> date:
     return get_current_date() + timedelta(days=get_settings().min_shelf_life_days)
 
 
-def lock_offers(offer_ids: Iterable[UUID]) -> dict[UUID, Offer]:
+def lock_matching_offers(condition: ColumnElement[bool]) -> Sequence[Offer]:
     """Lock the offers in id order, which prevents deadlocks between overlapping sets."""
     statement = (
         select(Offer)
-        .where(Offer.id.in_(list(offer_ids)))
+        .where(condition)
         .order_by(Offer.id)
         .options(selectinload(Offer.tiers), joinedload(Offer.product, innerjoin=True))
     )
-    return {offer.id: offer for offer in session.scalars(with_row_lock(statement))}
+    return session.scalars(with_row_lock(statement)).all()
+
+
+def lock_offers(offer_ids: Iterable[UUID]) -> dict[UUID, Offer]:
+    return {offer.id: offer for offer in lock_matching_offers(Offer.id.in_(list(offer_ids)))}
 
 
 def reserve_stock(offer: Offer, qty: int) -> None:
@@ -40,6 +44,8 @@ def restore_stock(offer: Offer, qty: int) -> None:
     offer.qty_available += qty
     if offer.status is OfferStatus.SOLD_OUT:
         offer.status = OfferStatus.ACTIVE
+        if offer.expiry_date < get_earliest_sellable_expiry():
+            pause_offer(offer, PauseReason.EXPIRY)
     update_best_price(offer)
 
 
