@@ -38,6 +38,11 @@ class Settings(BaseSettings):
 
     # Notifications
     unread_notification_email_minutes: int = 15
+    notification_max_attempts: int = Field(default=10, ge=2, le=20)
+
+    # Support
+    support_message_rate_limit: str = "20 per minute; 300 per day"
+    support_thread_rate_limit: str = "10 per hour"
 
     # Offers
     min_shelf_life_days: int = 30

@@ -48,6 +48,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_members_auth_subject")),
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
     )
+    op.create_index(
+        "ix_members_staff", "members", ["id"], unique=False, postgresql_where="role = 'staff'"
+    )
     op.create_table(
         "verification_codes",
         sa.Column("email", sa.Text(), nullable=False),
@@ -119,16 +122,48 @@ def upgrade() -> None:
         sa.Column("target_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("push_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_attempt_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
+        op.f("ix_notifications_email_due_at"),
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where="email_due_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id"),
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where="read_at IS NULL",
+    )
+    op.create_index(
         op.f("ix_notifications_member_id_created_at_id"),
         "notifications",
         ["member_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_push_due_at"),
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where="push_due_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_notifications_target_id"),
+        "notifications",
+        ["target_id"],
+        unique=False,
+        postgresql_where="read_at IS NULL",
     )
     op.create_table(
         "pharmacies",
@@ -292,6 +327,33 @@ def upgrade() -> None:
         ["buyer_pharmacy_id"],
         unique=True,
         postgresql_where="status = 'open'",
+    )
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("android", "ios", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_device_tokens_member_id")
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_device_tokens_member_id"), "device_tokens", ["member_id"], unique=False
     )
     op.create_table(
         "iban_changes",
@@ -706,6 +768,55 @@ def upgrade() -> None:
         postgresql_where="order_id IS NULL",
     )
     op.create_table(
+        "support_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("agent_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", name="threadstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("last_message_excerpt", sa.Text(), nullable=False),
+        sa.Column("is_last_message_from_staff", sa.Boolean(), nullable=False),
+        sa.Column("member_unread_count", sa.Integer(), nullable=False),
+        sa.Column("staff_unread_count", sa.Integer(), nullable=False),
+        sa.Column("waiting_since_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["members.id"], name=op.f("fk_support_threads_agent_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_support_threads_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_support_threads_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_threads")),
+    )
+    op.create_index(
+        op.f("ix_support_threads_member_id_updated_at_id"),
+        "support_threads",
+        ["member_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_threads_status_updated_at_id"),
+        "support_threads",
+        ["status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_threads_waiting_since_at_id"),
+        "support_threads",
+        ["waiting_since_at", "id"],
+        unique=False,
+        postgresql_where="waiting_since_at IS NOT NULL",
+    )
+    op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -723,12 +834,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_uploads_order_id"), "uploads", ["order_id"], unique=False)
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+    op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_staff", sa.Boolean(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["members.id"], name=op.f("fk_support_messages_sender_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["support_threads.id"],
+            name=op.f("fk_support_messages_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "idempotency_key",
+            name=op.f("uq_support_messages_sender_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_support_messages_thread_id_sequence_number"),
+        "support_messages",
+        ["thread_id", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_support_messages_thread_id_sequence_number"), table_name="support_messages"
+    )
+    op.drop_table("support_messages")
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_order_id"), table_name="uploads")
     op.drop_table("uploads")
+    op.drop_index(
+        op.f("ix_support_threads_waiting_since_at_id"),
+        table_name="support_threads",
+        postgresql_where="waiting_since_at IS NOT NULL",
+    )
+    op.drop_index(op.f("ix_support_threads_status_updated_at_id"), table_name="support_threads")
+    op.drop_index(op.f("ix_support_threads_member_id_updated_at_id"), table_name="support_threads")
+    op.drop_table("support_threads")
     op.drop_index(
         "uq_refunds_whole_payment", table_name="refunds", postgresql_where="order_id IS NULL"
     )
@@ -773,6 +928,9 @@ def downgrade() -> None:
         "uq_iban_changes_pending", table_name="iban_changes", postgresql_where="status = 'pending'"
     )
     op.drop_table("iban_changes")
+    op.drop_index(op.f("ix_device_tokens_member_id"), table_name="device_tokens")
+    op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index("uq_checkouts_open", table_name="checkouts", postgresql_where="status = 'open'")
     op.drop_table("checkouts")
     op.drop_index(op.f("ix_staff_decisions_member_id"), table_name="staff_decisions")
@@ -787,9 +945,30 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_pharmacies_license_no"), table_name="pharmacies")
     op.drop_index(op.f("ix_pharmacies_iban"), table_name="pharmacies")
     op.drop_table("pharmacies")
+    op.drop_index(
+        op.f("ix_notifications_target_id"),
+        table_name="notifications",
+        postgresql_where="read_at IS NULL",
+    )
+    op.drop_index(
+        op.f("ix_notifications_push_due_at"),
+        table_name="notifications",
+        postgresql_where="push_due_at IS NOT NULL",
+    )
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_member_id"),
+        table_name="notifications",
+        postgresql_where="read_at IS NULL",
+    )
+    op.drop_index(
+        op.f("ix_notifications_email_due_at"),
+        table_name="notifications",
+        postgresql_where="email_due_at IS NOT NULL",
+    )
     op.drop_table("notifications")
     op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("verification_codes")
+    op.drop_index("ix_members_staff", table_name="members", postgresql_where="role = 'staff'")
     op.drop_table("members")
