@@ -34,6 +34,7 @@ class Settings(BaseSettings):
     verification_code_max_attempts: int = 5
     code_rate_limit_per_email: str = "5 per 15 minutes; 20 per day"
     code_rate_limit_per_ip: str = "30 per hour"
+    upload_rate_limit_per_member: str = "30 per hour; 100 per day"
     unattached_upload_hours: int = 24
 
     # Notifications

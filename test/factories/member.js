@@ -30,3 +30,11 @@ export const buildConfiguration = () => ({
   commission_basis_points: 500,
   min_shelf_life_days: 30,
 });
+
+export const buildUpload = overrides => ({
+  id: createId(),
+  file_name: 'ruhsat.pdf',
+  content_type: 'application/pdf',
+  size_bytes: 182000,
+  ...overrides,
+});

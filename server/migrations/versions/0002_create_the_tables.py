@@ -834,6 +834,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_uploads_order_id"), "uploads", ["order_id"], unique=False)
     op.create_index(op.f("ix_uploads_owner_id"), "uploads", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_uploads_unattached",
+        "uploads",
+        ["created_at"],
+        unique=False,
+        postgresql_where="attached_at IS NULL",
+    )
     op.create_table(
         "support_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -873,6 +880,9 @@ def downgrade() -> None:
         op.f("ix_support_messages_thread_id_sequence_number"), table_name="support_messages"
     )
     op.drop_table("support_messages")
+    op.drop_index(
+        "ix_uploads_unattached", table_name="uploads", postgresql_where="attached_at IS NULL"
+    )
     op.drop_index(op.f("ix_uploads_owner_id"), table_name="uploads")
     op.drop_index(op.f("ix_uploads_order_id"), table_name="uploads")
     op.drop_table("uploads")

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from raftan.models.base import CreatedAt, UuidModel
@@ -9,6 +9,9 @@ from raftan.models.base import CreatedAt, UuidModel
 
 class Upload(UuidModel):
     __tablename__ = "uploads"
+    __table_args__ = (
+        Index("ix_uploads_unattached", "created_at", postgresql_where="attached_at IS NULL"),
+    )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
     # A random name inside `Settings.upload_directory`.

@@ -1,1 +1,3 @@
-export default {};
+import FileViewerScreen from './FileViewerScreen';
+
+export default { FileViewer: FileViewerScreen };

@@ -1,0 +1,1 @@
+"""Licence documents and photos: validation, storage and access."""
