@@ -251,11 +251,36 @@ def upgrade() -> None:
         ),
         sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(collation="C"),
+            sa.Computed("normalize_words(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "array_to_tsvector(string_to_array(normalize_words(name), ' '))", persisted=True
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["created_by"], ["members.id"], name=op.f("fk_products_created_by")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
         sa.UniqueConstraint("gtin", name=op.f("uq_products_gtin")),
+    )
+    op.create_index(
+        op.f("ix_products_search_name_id"), "products", ["search_name", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_products_search_vector"),
+        "products",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "staff_decisions",
@@ -460,6 +485,95 @@ def upgrade() -> None:
             ["seller_pharmacy_id"], ["pharmacies.id"], name=op.f("fk_offers_seller_pharmacy_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(
+        "ix_offers_active_by_city",
+        "offers",
+        ["seller_city", "category"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "product_id",
+            "expiry_date",
+            "best_unit_price_kurus",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.create_index(
+        "ix_offers_active_by_creation",
+        "offers",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_unit_price_kurus",
+            "best_discount_tenths",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.create_index(
+        "ix_offers_active_by_discount",
+        "offers",
+        ["best_discount_tenths", "id"],
+        unique=False,
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_unit_price_kurus",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.create_index(
+        "ix_offers_active_by_expiry",
+        "offers",
+        ["expiry_date", "id"],
+        unique=False,
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "best_unit_price_kurus",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.create_index(
+        "ix_offers_active_by_price",
+        "offers",
+        ["best_unit_price_kurus", "id"],
+        unique=False,
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.create_index(
+        "ix_offers_active_by_product",
+        "offers",
+        ["product_id", "best_unit_price_kurus", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
     )
     op.create_index(
         op.f("ix_offers_next_step_date"),
@@ -933,6 +1047,83 @@ def downgrade() -> None:
         table_name="offers",
         postgresql_where="next_step_date IS NOT NULL",
     )
+    op.drop_index(
+        "ix_offers_active_by_product",
+        table_name="offers",
+        postgresql_include=[
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.drop_index(
+        "ix_offers_active_by_price",
+        table_name="offers",
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.drop_index(
+        "ix_offers_active_by_expiry",
+        table_name="offers",
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "best_unit_price_kurus",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.drop_index(
+        "ix_offers_active_by_discount",
+        table_name="offers",
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_unit_price_kurus",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.drop_index(
+        "ix_offers_active_by_creation",
+        table_name="offers",
+        postgresql_include=[
+            "product_id",
+            "seller_city",
+            "category",
+            "expiry_date",
+            "best_unit_price_kurus",
+            "best_discount_tenths",
+        ],
+        postgresql_where="status = 'active'",
+    )
+    op.drop_index(
+        "ix_offers_active_by_city",
+        table_name="offers",
+        postgresql_include=[
+            "id",
+            "product_id",
+            "expiry_date",
+            "best_unit_price_kurus",
+            "best_discount_tenths",
+            "created_at",
+        ],
+        postgresql_where="status = 'active'",
+    )
     op.drop_table("offers")
     op.drop_index(
         "uq_iban_changes_pending", table_name="iban_changes", postgresql_where="status = 'pending'"
@@ -945,6 +1136,13 @@ def downgrade() -> None:
     op.drop_table("checkouts")
     op.drop_index(op.f("ix_staff_decisions_member_id"), table_name="staff_decisions")
     op.drop_table("staff_decisions")
+    op.drop_index(
+        op.f("ix_products_search_vector"),
+        table_name="products",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(op.f("ix_products_search_name_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(
         "uq_pharmacies_verified_license_no",

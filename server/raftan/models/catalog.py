@@ -1,7 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, String
+from sqlalchemy import Computed, ForeignKey, Index, String, Text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from raftan.models.base import CreatedAt, UuidModel
@@ -39,6 +40,11 @@ class ProductReviewStatus(StrEnum):
 
 class Product(UuidModel):
     __tablename__ = "products"
+    __table_args__ = (
+        # Every search would scan the pending list that `fastupdate` keeps.
+        Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        Index(None, "search_name", "id"),
+    )
 
     gtin: Mapped[str] = mapped_column(String(14), unique=True)
     name: Mapped[str]
@@ -48,3 +54,13 @@ class Product(UuidModel):
     review_status: Mapped[ProductReviewStatus] = mapped_column(default=ProductReviewStatus.PENDING)
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     created_at: Mapped[CreatedAt]
+
+    # PostgreSQL derives both from `name`, so they are current after any insert or update.
+    search_name: Mapped[str] = mapped_column(
+        Text(collation="C"), Computed("normalize_words(name)", persisted=True), deferred=True
+    )
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR,
+        Computed("array_to_tsvector(string_to_array(normalize_words(name), ' '))", persisted=True),
+        deferred=True,
+    )

@@ -30,12 +30,40 @@ class PauseReason(StrEnum):
     PRODUCT_RESTRICTED = "product_restricted"
 
 
+SEARCH_COLUMNS = (
+    "id",
+    "product_id",
+    "seller_city",
+    "category",
+    "expiry_date",
+    "best_unit_price_kurus",
+    "best_discount_tenths",
+    "created_at",
+)
+
+
+def create_search_index(name: str, *key_columns: str) -> Index:
+    """Return an index of active offers that holds every column that a search filters or sorts."""
+    return Index(
+        f"ix_offers_active_by_{name}",
+        *key_columns,
+        postgresql_include=[column for column in SEARCH_COLUMNS if column not in key_columns],
+        postgresql_where="status = 'active'",
+    )
+
+
 class Offer(UuidModel):
     __tablename__ = "offers"
     __table_args__ = (
         Index(None, "next_step_date", postgresql_where="next_step_date IS NOT NULL"),
         CheckConstraint("qty_available >= 0", name="qty_available_not_negative"),
         Index(None, "seller_pharmacy_id", "created_at", "id"),
+        create_search_index("product", "product_id", "best_unit_price_kurus", "id"),
+        create_search_index("city", "seller_city", "category"),
+        create_search_index("price", "best_unit_price_kurus", "id"),
+        create_search_index("discount", "best_discount_tenths", "id"),
+        create_search_index("expiry", "expiry_date", "id"),
+        create_search_index("creation", "created_at", "id"),
     )
 
     seller_pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))

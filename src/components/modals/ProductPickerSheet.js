@@ -1,0 +1,139 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useProductSearchQuery } from '../../api/products';
+import { spacing } from '../../styles/theme';
+import { formatGtin } from '../../utils/gtin';
+import ScanButton from '../form/ScanButton';
+import SearchField from '../form/SearchField';
+import PackageIllustration from '../icons/PackageIllustration';
+import ActionButton from '../view/ActionButton';
+import ListRow from '../view/ListRow';
+import QueryContent from '../view/QueryContent';
+import StatusChip from '../view/StatusChip';
+import Typography from '../view/Typography';
+import BottomSheet from './BottomSheet';
+
+const ProductRow = ({ product, onPress }) => {
+  const { t } = useTranslation();
+  const isRestricted = product.review_status === 'restricted';
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={formatGtin(product.gtin)}
+      leading={
+        <PackageIllustration
+          category={product.category}
+          form={product.form}
+          size={44}
+        />
+      }
+      trailing={
+        isRestricted ? (
+          <StatusChip tone="error" label={t('search.picker.restricted')} />
+        ) : undefined
+      }
+      onPress={isRestricted ? undefined : onPress}
+    />
+  );
+};
+
+/**
+ * Picks a catalog product by name or barcode, and closes. Restricted products are shown and cannot
+ * be picked. With `onCreate(searchText)`, it offers to add a product. `onScan` replaces the search
+ * for a scanned GTIN.
+ */
+const ProductPickerSheet = ({
+  defaultText = '',
+  onSelect,
+  onCreate,
+  onScan,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState(defaultText);
+  const [scanCount, setScanCount] = useState(0);
+  const query = useProductSearchQuery(searchText);
+
+  const closeAndCall = (callback, argument) => {
+    onClose();
+    callback(argument);
+  };
+
+  const handleScan = barcode => {
+    if (onScan) {
+      closeAndCall(onScan, barcode);
+    } else {
+      setSearchText(formatGtin(barcode.gtin));
+      setScanCount(scanCount + 1);
+    }
+  };
+
+  const renderProducts = products =>
+    products.length === 0 ? (
+      <Typography color="foregroundMuted">
+        {t('search.picker.noMatches')}
+      </Typography>
+    ) : (
+      products.map(product => (
+        <ProductRow
+          key={product.id}
+          product={product}
+          onPress={() => closeAndCall(onSelect, product)}
+        />
+      ))
+    );
+
+  return (
+    <BottomSheet
+      title={t('search.picker.title')}
+      onClose={onClose}
+      isScrollable={false}
+      footer={
+        onCreate && (
+          <ActionButton
+            variant="secondary"
+            icon="plus"
+            label={t('search.picker.create')}
+            onPress={() => closeAndCall(onCreate, searchText)}
+          />
+        )
+      }
+    >
+      <View style={styles.search}>
+        <SearchField
+          key={scanCount}
+          placeholder={t('search.placeholder')}
+          defaultValue={searchText}
+          onSearch={setSearchText}
+          autoFocus={searchText === ''}
+          trailing={<ScanButton onScan={handleScan} />}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.results}
+        contentContainerStyle={styles.content}
+      >
+        {searchText === '' ? (
+          <Typography color="foregroundMuted">
+            {t('search.picker.instruction')}
+          </Typography>
+        ) : (
+          <QueryContent query={query} placeholderShape="list">
+            {renderProducts}
+          </QueryContent>
+        )}
+      </ScrollView>
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  // A fixed height keeps the search field still while the matches change.
+  results: { height: 400 },
+  content: { padding: spacing.lg, paddingTop: spacing.sm },
+});
+
+export default ProductPickerSheet;
