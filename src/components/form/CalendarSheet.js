@@ -25,6 +25,7 @@ const CALENDAR_THEME = { weekVerticalMargin: 0 };
 // The calendar announces a new month to screen readers with these names.
 Object.entries(DATE_LOCALES).forEach(([language, { localize }]) => {
   LocaleConfig.locales[language] = {
+    ...LocaleConfig.locales[''],
     monthNames: Array.from({ length: 12 }, (_, index) => localize.month(index)),
   };
 });
