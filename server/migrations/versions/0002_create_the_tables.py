@@ -672,16 +672,56 @@ def upgrade() -> None:
         sa.UniqueConstraint("number", name=op.f("uq_orders_number")),
     )
     op.create_index(
+        op.f("ix_orders_auto_cancel_at"),
+        "orders",
+        ["auto_cancel_at"],
+        unique=False,
+        postgresql_where="auto_cancel_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_orders_auto_confirm_at"),
+        "orders",
+        ["auto_confirm_at"],
+        unique=False,
+        postgresql_where="auto_confirm_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_orders_auto_dispute_at"),
+        "orders",
+        ["auto_dispute_at"],
+        unique=False,
+        postgresql_where="auto_dispute_at IS NOT NULL",
+    )
+    op.create_index(
         op.f("ix_orders_buyer_pharmacy_id_created_at_id"),
         "orders",
         ["buyer_pharmacy_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_orders_buyer_pharmacy_id_status_created_at_id"),
+        "orders",
+        ["buyer_pharmacy_id", "status", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_orders_checkout_id"), "orders", ["checkout_id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_confirm_reminder_at"),
+        "orders",
+        ["confirm_reminder_at"],
+        unique=False,
+        postgresql_where="confirm_reminder_at IS NOT NULL",
+    )
     op.create_index(
         op.f("ix_orders_seller_pharmacy_id_created_at_id"),
         "orders",
         ["seller_pharmacy_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_seller_pharmacy_id_status_created_at_id"),
+        "orders",
+        ["seller_pharmacy_id", "status", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -732,6 +772,52 @@ def upgrade() -> None:
             initially="DEFERRED",
             name=op.f("uq_price_tiers_offer_id_min_qty"),
         ),
+    )
+    op.create_table(
+        "disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "missing",
+                "damaged",
+                "wrong_item",
+                "expiry_issue",
+                "other",
+                "returned",
+                "undelivered",
+                name="disputereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("seller_answer", sa.Text(), nullable=True),
+        sa.Column("seller_answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "resolution",
+            sa.Enum("refund", "release", name="disputeresolution", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.Column("resolved_by", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_disputes_order_id")),
+        sa.ForeignKeyConstraint(
+            ["resolved_by"], ["members.id"], name=op.f("fk_disputes_resolved_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_disputes")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_disputes_order_id")),
+    )
+    op.create_index(
+        "ix_disputes_open",
+        "disputes",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where="resolution IS NULL",
     )
     op.create_table(
         "order_events",
@@ -841,6 +927,18 @@ def upgrade() -> None:
         postgresql_where="status <> 'sent'",
     )
     op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("score BETWEEN 1 AND 5", name=op.f("ck_ratings_score_in_range")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_ratings_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_ratings_order_id")),
+    )
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("checkout_id", sa.Uuid(), nullable=False),
@@ -880,6 +978,41 @@ def upgrade() -> None:
         ["payment_ref"],
         unique=True,
         postgresql_where="order_id IS NULL",
+    )
+    op.create_table(
+        "shipments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("carrier_code", sa.Text(), nullable=False),
+        sa.Column("carrier_name", sa.Text(), nullable=False),
+        sa.Column("tracking_no", sa.Text(), nullable=True),
+        sa.Column("label_url", sa.Text(), nullable=True),
+        sa.Column("parcel_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "created",
+                "in_transit",
+                "delivered",
+                "returned",
+                "cancelled",
+                name="shipmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("quote_kurus", sa.BigInteger(), nullable=False),
+        sa.Column("is_polled", sa.Boolean(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_shipments_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shipments")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_shipments_order_id")),
+    )
+    op.create_index(
+        "ix_shipments_polled", "shipments", ["order_id"], unique=False, postgresql_where="is_polled"
     )
     op.create_table(
         "support_threads",
@@ -956,6 +1089,42 @@ def upgrade() -> None:
         postgresql_where="attached_at IS NULL",
     )
     op.create_table(
+        "dispute_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("dispute_id", sa.Uuid(), nullable=False),
+        sa.Column("order_line_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.CheckConstraint("qty >= 1", name=op.f("ck_dispute_lines_qty_positive")),
+        sa.ForeignKeyConstraint(
+            ["dispute_id"], ["disputes.id"], name=op.f("fk_dispute_lines_dispute_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_line_id"], ["order_lines.id"], name=op.f("fk_dispute_lines_order_line_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dispute_lines")),
+        sa.UniqueConstraint(
+            "dispute_id", "order_line_id", name=op.f("uq_dispute_lines_dispute_id_order_line_id")
+        ),
+    )
+    op.create_table(
+        "dispute_photos",
+        sa.Column("dispute_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dispute_id"], ["disputes.id"], name=op.f("fk_dispute_photos_dispute_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"],
+            ["uploads.id"],
+            name=op.f("fk_dispute_photos_upload_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("dispute_id", "upload_id", name=op.f("pk_dispute_photos")),
+    )
+    op.create_index(
+        op.f("ix_dispute_photos_upload_id"), "dispute_photos", ["upload_id"], unique=False
+    )
+    op.create_table(
         "support_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -994,6 +1163,9 @@ def downgrade() -> None:
         op.f("ix_support_messages_thread_id_sequence_number"), table_name="support_messages"
     )
     op.drop_table("support_messages")
+    op.drop_index(op.f("ix_dispute_photos_upload_id"), table_name="dispute_photos")
+    op.drop_table("dispute_photos")
+    op.drop_table("dispute_lines")
     op.drop_index(
         "ix_uploads_unattached", table_name="uploads", postgresql_where="attached_at IS NULL"
     )
@@ -1008,6 +1180,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_support_threads_status_updated_at_id"), table_name="support_threads")
     op.drop_index(op.f("ix_support_threads_member_id_updated_at_id"), table_name="support_threads")
     op.drop_table("support_threads")
+    op.drop_index("ix_shipments_polled", table_name="shipments", postgresql_where="is_polled")
+    op.drop_table("shipments")
     op.drop_index(
         "uq_refunds_whole_payment", table_name="refunds", postgresql_where="order_id IS NULL"
     )
@@ -1018,6 +1192,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_refunds_checkout_id"), table_name="refunds")
     op.drop_table("refunds")
+    op.drop_table("ratings")
     op.drop_index(
         op.f("ix_payouts_status_next_attempt_at"),
         table_name="payouts",
@@ -1031,12 +1206,36 @@ def downgrade() -> None:
     op.drop_table("order_lines")
     op.drop_index(op.f("ix_order_events_order_id"), table_name="order_events")
     op.drop_table("order_events")
+    op.drop_index("ix_disputes_open", table_name="disputes", postgresql_where="resolution IS NULL")
+    op.drop_table("disputes")
     op.drop_table("price_tiers")
     op.drop_index(op.f("ix_payment_attempts_checkout_id"), table_name="payment_attempts")
     op.drop_table("payment_attempts")
+    op.drop_index(op.f("ix_orders_seller_pharmacy_id_status_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_seller_pharmacy_id_created_at_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_confirm_reminder_at"),
+        table_name="orders",
+        postgresql_where="confirm_reminder_at IS NOT NULL",
+    )
     op.drop_index(op.f("ix_orders_checkout_id"), table_name="orders")
+    op.drop_index(op.f("ix_orders_buyer_pharmacy_id_status_created_at_id"), table_name="orders")
     op.drop_index(op.f("ix_orders_buyer_pharmacy_id_created_at_id"), table_name="orders")
+    op.drop_index(
+        op.f("ix_orders_auto_dispute_at"),
+        table_name="orders",
+        postgresql_where="auto_dispute_at IS NOT NULL",
+    )
+    op.drop_index(
+        op.f("ix_orders_auto_confirm_at"),
+        table_name="orders",
+        postgresql_where="auto_confirm_at IS NOT NULL",
+    )
+    op.drop_index(
+        op.f("ix_orders_auto_cancel_at"),
+        table_name="orders",
+        postgresql_where="auto_cancel_at IS NOT NULL",
+    )
     op.drop_table("orders")
     op.drop_table("cart_lines")
     op.drop_table("seller_registrations")

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Any
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric
@@ -11,6 +11,12 @@ from raftan.models.base import CreatedAt, Kurus, UuidModel
 from raftan.models.catalog import Product
 from raftan.models.checkout import Checkout
 from raftan.models.members import Pharmacy
+
+if TYPE_CHECKING:
+    from raftan.models.disputes import Dispute
+    from raftan.models.ratings import Rating
+    from raftan.models.shipments import Shipment
+    from raftan.models.transfers import Payout, Refund
 
 
 class OrderStatus(StrEnum):
@@ -28,6 +34,15 @@ class OrderStatus(StrEnum):
 HELD_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED, OrderStatus.DISPUTED)
 
 
+# The deadline columns that periodic jobs read. Each is NULL unless its job may still act.
+JOB_DEADLINE_COLUMNS = (
+    "auto_cancel_at",
+    "auto_dispute_at",
+    "confirm_reminder_at",
+    "auto_confirm_at",
+)
+
+
 class OrderActor(StrEnum):
     BUYER = "buyer"
     SELLER = "seller"
@@ -40,6 +55,12 @@ class Order(UuidModel):
     __table_args__ = (
         Index(None, "buyer_pharmacy_id", "created_at", "id"),
         Index(None, "seller_pharmacy_id", "created_at", "id"),
+        Index(None, "buyer_pharmacy_id", "status", "created_at", "id"),
+        Index(None, "seller_pharmacy_id", "status", "created_at", "id"),
+        *(
+            Index(None, column, postgresql_where=f"{column} IS NOT NULL")
+            for column in JOB_DEADLINE_COLUMNS
+        ),
     )
 
     number: Mapped[int] = mapped_column(BigInteger, Identity(start=100_001), unique=True)
@@ -76,6 +97,11 @@ class Order(UuidModel):
         order_by="(OrderLine.product_name, OrderLine.id)"
     )
     events: Mapped[list["OrderEvent"]] = relationship(order_by="OrderEvent.sequence_number")
+    shipment: Mapped["Shipment | None"] = relationship(back_populates="order")
+    dispute: Mapped["Dispute | None"] = relationship(back_populates="order")
+    rating: Mapped["Rating | None"] = relationship(back_populates="order")
+    refund: Mapped["Refund | None"] = relationship(viewonly=True)
+    payout: Mapped["Payout | None"] = relationship(viewonly=True)
 
     @property
     def total_kurus(self) -> int:
