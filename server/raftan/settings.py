@@ -51,6 +51,10 @@ class Settings(BaseSettings):
 
     # Checkout
     reservation_minutes: int = 30
+    max_cart_line_count: int = 500
+    max_payment_attempt_count: int = 10
+    late_payment_check_hours: int = 24
+    shipping_fee_cache_minutes: int = Field(default=10, ge=1)
 
     # Orders
     commission_basis_points: int = Field(default=500, ge=0, le=10_000)

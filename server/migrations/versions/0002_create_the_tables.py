@@ -347,6 +347,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_checkouts_expires_at"),
+        "checkouts",
+        ["expires_at"],
+        unique=False,
+        postgresql_where="status = 'open'",
+    )
+    op.create_index(
         "uq_checkouts_open",
         "checkouts",
         ["buyer_pharmacy_id"],
@@ -607,12 +614,24 @@ def upgrade() -> None:
         sa.Column("unit_price_snapshot_kurus", sa.BigInteger(), nullable=False),
         sa.Column("qty_available_snapshot", sa.Integer(), nullable=False),
         sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checkout_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("qty >= 1", name=op.f("ck_cart_lines_qty_positive")),
+        sa.ForeignKeyConstraint(
+            ["checkout_id"], ["checkouts.id"], name=op.f("fk_cart_lines_checkout_id")
+        ),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_cart_lines_member_id")
         ),
         sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_cart_lines_offer_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_cart_lines")),
         sa.UniqueConstraint("member_id", "offer_id", name=op.f("uq_cart_lines_member_id_offer_id")),
+    )
+    op.create_index(
+        op.f("ix_cart_lines_checkout_id"),
+        "cart_lines",
+        ["checkout_id"],
+        unique=False,
+        postgresql_where="checkout_id IS NOT NULL",
     )
     op.create_table(
         "orders",
@@ -727,6 +746,7 @@ def upgrade() -> None:
     op.create_table(
         "payment_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("checkout_id", sa.Uuid(), nullable=False),
         sa.Column(
             "status",
@@ -734,6 +754,7 @@ def upgrade() -> None:
                 "pending",
                 "succeeded",
                 "failed",
+                "expired",
                 name="paymentattemptstatus",
                 native_enum=False,
                 length=32,
@@ -753,6 +774,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_payment_attempts_checkout_id"), "payment_attempts", ["checkout_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_created_at"),
+        "payment_attempts",
+        ["created_at"],
+        unique=False,
+        postgresql_where="status IN ('pending', 'failed')",
     )
     op.create_table(
         "price_tiers",
@@ -1209,6 +1237,11 @@ def downgrade() -> None:
     op.drop_index("ix_disputes_open", table_name="disputes", postgresql_where="resolution IS NULL")
     op.drop_table("disputes")
     op.drop_table("price_tiers")
+    op.drop_index(
+        op.f("ix_payment_attempts_created_at"),
+        table_name="payment_attempts",
+        postgresql_where="status IN ('pending', 'failed')",
+    )
     op.drop_index(op.f("ix_payment_attempts_checkout_id"), table_name="payment_attempts")
     op.drop_table("payment_attempts")
     op.drop_index(op.f("ix_orders_seller_pharmacy_id_status_created_at_id"), table_name="orders")
@@ -1237,6 +1270,11 @@ def downgrade() -> None:
         postgresql_where="auto_cancel_at IS NOT NULL",
     )
     op.drop_table("orders")
+    op.drop_index(
+        op.f("ix_cart_lines_checkout_id"),
+        table_name="cart_lines",
+        postgresql_where="checkout_id IS NOT NULL",
+    )
     op.drop_table("cart_lines")
     op.drop_table("seller_registrations")
     op.drop_index(op.f("ix_offers_seller_pharmacy_id_created_at_id"), table_name="offers")
@@ -1332,6 +1370,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
     op.drop_table("device_tokens")
     op.drop_index("uq_checkouts_open", table_name="checkouts", postgresql_where="status = 'open'")
+    op.drop_index(
+        op.f("ix_checkouts_expires_at"), table_name="checkouts", postgresql_where="status = 'open'"
+    )
     op.drop_table("checkouts")
     op.drop_index(op.f("ix_staff_decisions_member_id"), table_name="staff_decisions")
     op.drop_table("staff_decisions")

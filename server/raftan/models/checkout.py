@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.models.base import CreatedAt, Kurus, UuidModel
+from raftan.models.members import Pharmacy
 from raftan.models.offers import Offer
 
 
@@ -19,11 +20,17 @@ class PaymentAttemptStatus(StrEnum):
     PENDING = "pending"
     SUCCEEDED = "succeeded"
     FAILED = "failed"
+    # The provider reported no charge when the period for late payments ended.
+    EXPIRED = "expired"
 
 
 class CartLine(UuidModel):
     __tablename__ = "cart_lines"
-    __table_args__ = (UniqueConstraint("member_id", "offer_id"),)
+    __table_args__ = (
+        UniqueConstraint("member_id", "offer_id"),
+        CheckConstraint("qty >= 1", name="qty_positive"),
+        Index(None, "checkout_id", postgresql_where="checkout_id IS NOT NULL"),
+    )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"))
@@ -31,6 +38,8 @@ class CartLine(UuidModel):
     unit_price_snapshot_kurus: Mapped[Kurus]
     qty_available_snapshot: Mapped[int]
     added_at: Mapped[CreatedAt]
+    # The open checkout that reserves this line.
+    checkout_id: Mapped[UUID | None] = mapped_column(ForeignKey("checkouts.id"))
 
     offer: Mapped[Offer] = relationship()
 
@@ -47,6 +56,7 @@ class Checkout(UuidModel):
             unique=True,
             postgresql_where="status = 'open'",
         ),
+        Index(None, "expires_at", postgresql_where="status = 'open'"),
     )
 
     buyer_pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))
@@ -56,10 +66,18 @@ class Checkout(UuidModel):
     created_at: Mapped[CreatedAt]
     expires_at: Mapped[datetime]
 
+    buyer: Mapped[Pharmacy] = relationship()
+
 
 class PaymentAttempt(UuidModel):
-    __tablename__ = "payment_attempts"
+    """One hosted card page of a checkout."""
 
+    __tablename__ = "payment_attempts"
+    __table_args__ = (
+        Index(None, "created_at", postgresql_where="status IN ('pending', 'failed')"),
+    )
+
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     checkout_id: Mapped[UUID] = mapped_column(ForeignKey("checkouts.id"), index=True)
     status: Mapped[PaymentAttemptStatus] = mapped_column(default=PaymentAttemptStatus.PENDING)
     payment_ref: Mapped[str | None] = mapped_column(unique=True)

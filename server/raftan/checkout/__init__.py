@@ -1,0 +1,1 @@
+"""The cart, the stock reservation and the card payment."""

@@ -1,0 +1,55 @@
+"""A buyer's requests, from the cart to the payment."""
+
+from uuid import UUID, uuid4
+
+from flask import current_app
+
+from raftan.app_context import get_gateways
+
+
+def add_to_cart(client, offer, qty=10, **seen_figures):
+    return client.post("/cart/lines", json={"offer_id": str(offer.id), "qty": qty, **seen_figures})
+
+
+def list_cart_lines(client):
+    return [line for group in client.get("/cart").json["groups"] for line in group["lines"]]
+
+
+def accept_line(client, line):
+    figures = {name: line["current"][name] for name in ("unit_price_kurus", "qty_available")}
+    return client.post("/cart/accept-changes", json={"lines": [{"id": line["id"], **figures}]})
+
+
+def submit_cart(client, total_kurus=None, idempotency_key=None):
+    return client.post(
+        "/orders",
+        json={"total_kurus": total_kurus or client.get("/cart").json["total_kurus"]},
+        headers={"Idempotency-Key": idempotency_key or uuid4().hex},
+    )
+
+
+def open_checkout(client, *offers, qty=10):
+    for offer in offers:
+        add_to_cart(client, offer, qty)
+    response = submit_cart(client)
+    assert response.status_code == 201, response.json
+    return response.json
+
+
+def get_attempt_id(checkout):
+    return UUID(checkout["attempt"]["id"])
+
+
+def send_callback(checkout):
+    body, headers = get_gateways().payment.build_callback(get_attempt_id(checkout))
+    return current_app.test_client().post("/payments/callback", data=body, headers=headers)
+
+
+def charge_card(checkout):
+    """Charge the card of the checkout's attempt, without a callback."""
+    get_gateways().payment.charge_card(get_attempt_id(checkout))
+
+
+def pay_checkout(checkout):
+    charge_card(checkout)
+    return send_callback(checkout)
