@@ -9,7 +9,10 @@ module.exports = {
     '/test-results/',
     '*.d.ts',
   ],
-  settings: { 'import/ignore': ['node_modules'] },
+  settings: {
+    'import/ignore': ['node_modules'],
+    'import/resolver': { node: { extensions: ['.js', '.ios.js', '.json'] } },
+  },
   rules: {
     'import/default': 'error',
     'import/named': 'error',

@@ -1,4 +1,4 @@
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -7,5 +7,23 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|react-error-boundary|standard-navigation))',
   ],
+};
+
+module.exports = {
   testTimeout: 60000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {
+        defaultPlatform: 'android',
+        platforms: ['android', 'ios', 'native'],
+      },
+      testMatch: [
+        '<rootDir>/src/device/*.test.js',
+        '<rootDir>/test/*Flows.test.js',
+      ],
+    },
+  ],
 };

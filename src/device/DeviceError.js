@@ -10,3 +10,16 @@ export default class DeviceError extends Error {
     this.status = status;
   }
 }
+
+/** Wraps an async function so that it rejects only with a DeviceError. */
+export const withDeviceErrors =
+  operation =>
+  async (...args) => {
+    try {
+      return await operation(...args);
+    } catch (error) {
+      throw error instanceof DeviceError
+        ? error
+        : new DeviceError('failed', { cause: error });
+    }
+  };
