@@ -5,7 +5,6 @@ import shutil
 import sys
 
 from redis import Redis, RedisError
-from sqlalchemy import exists, select
 from sqlalchemy.exc import ArgumentError, OperationalError
 
 from dev.app import create_dev_app
@@ -14,10 +13,8 @@ from dev.databases import (
     drop_database,
     migrate_database,
 )
-from dev.seed import seed_database
+from dev.seed import seed_empty_database
 from dev.settings import DATA_DIRECTORY, create_dev_settings
-from raftan.database import session
-from raftan.models.members import Member
 
 
 def get_first_line(error: BaseException) -> str:
@@ -43,8 +40,7 @@ def prepare_database(*, reset: bool) -> None:
     app = create_dev_app()
     app.extensions["fake_store"].create_table()
     with app.app_context():
-        if not session.scalar(select(exists(Member))):
-            seed_database()
+        seed_empty_database(app.extensions["fake_store"])
 
 
 if __name__ == "__main__":

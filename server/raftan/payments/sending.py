@@ -14,6 +14,7 @@ transfer and records it.
 import logging
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import cast
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -52,10 +53,8 @@ def list_due_transfer_ids(model: TransferType) -> Sequence[UUID]:
 
 
 def lock_transfer(model: TransferType, *conditions: ColumnElement[bool]) -> Refund | Payout | None:
-    transfer: Refund | Payout | None = session.scalar(
-        with_row_lock(select(model).where(*conditions))
-    )
-    return transfer
+    statement = with_row_lock(select(model).where(*conditions))
+    return cast(Refund | Payout | None, session.scalar(statement))
 
 
 def send_transfer(model: TransferType, transfer_id: UUID) -> None:
