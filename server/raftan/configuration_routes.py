@@ -14,6 +14,7 @@ class ConfigurationSchema(Schema):
     privacy_notice_url = fields.String(required=True)
     membership_terms_url = fields.String(required=True)
     commission_basis_points = fields.Integer(required=True)
+    withholding_basis_points = fields.Integer(required=True)
     min_shelf_life_days = fields.Integer(required=True)
 
 

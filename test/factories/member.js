@@ -28,6 +28,7 @@ export const buildConfiguration = () => ({
   privacy_notice_url: 'https://raftan.example/privacy',
   membership_terms_url: 'https://raftan.example/terms',
   commission_basis_points: 500,
+  withholding_basis_points: 0,
   min_shelf_life_days: 30,
 });
 

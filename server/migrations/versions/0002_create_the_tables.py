@@ -272,6 +272,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("gtin", name=op.f("uq_products_gtin")),
     )
     op.create_index(
+        op.f("ix_products_review_status_created_at_id"),
+        "products",
+        ["review_status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_products_search_name_id"), "products", ["search_name", "id"], unique=False
     )
     op.create_index(
@@ -1383,6 +1389,7 @@ def downgrade() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(op.f("ix_products_search_name_id"), table_name="products")
+    op.drop_index(op.f("ix_products_review_status_created_at_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(
         "uq_pharmacies_verified_license_no",

@@ -44,6 +44,7 @@ class Product(UuidModel):
         # Every search would scan the pending list that `fastupdate` keeps.
         Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
         Index(None, "search_name", "id"),
+        Index(None, "review_status", "created_at", "id"),
     )
 
     gtin: Mapped[str] = mapped_column(String(14), unique=True)

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, literal, or_, select
 
 from raftan.catalog.products import share_lock_products
 from raftan.catalog.restrictions import is_review_required
@@ -20,7 +20,8 @@ from raftan.offers.notifications import OFFERS_RELEASED, OFFERS_WITHDRAWN, notif
 from raftan.offers.stock import get_earliest_sellable_expiry, lock_matching_offers
 from raftan.realtime import get_member_room, publish_change
 
-IS_PUBLISHED = Offer.status.in_([OfferStatus.ACTIVE, OfferStatus.SOLD_OUT])
+PUBLISHED_STATUSES = (OfferStatus.ACTIVE, OfferStatus.SOLD_OUT)
+IS_PUBLISHED = Offer.status.in_(PUBLISHED_STATUSES)
 PRODUCT_PAUSE_REASONS = (PauseReason.PRODUCT_REVIEW, PauseReason.PRODUCT_RESTRICTED)
 
 
@@ -71,10 +72,10 @@ def withdraw_product_offers(product: Product) -> None:
 
 def withdraw_offers_of_products(product_ids: Sequence[UUID]) -> int:
     """Pause the offers of products that were restricted, and return their count."""
+    # One array parameter, since a statement takes at most 65,535 parameters.
+    is_restricted = Offer.product_id == any_(literal(list(product_ids), ARRAY(Uuid)))
     is_in_review = Offer.pause_reason == PauseReason.PRODUCT_REVIEW
-    offers = lock_matching_offers(
-        and_(Offer.product_id.in_(product_ids), or_(IS_PUBLISHED, is_in_review))
-    )
+    offers = lock_matching_offers(and_(is_restricted, or_(IS_PUBLISHED, is_in_review)))
     for offer in offers:
         set_status(offer, OfferStatus.PAUSED, PauseReason.PRODUCT_RESTRICTED)
     notify_sellers(offers, OFFERS_WITHDRAWN)
