@@ -432,6 +432,7 @@ def upgrade() -> None:
         sa.Column("batch", sa.Text(), nullable=False),
         sa.Column("expiry_date", sa.Date(), nullable=False),
         sa.Column("qty_available", sa.Integer(), nullable=False),
+        sa.Column("qty_sold", sa.Integer(), server_default="0", nullable=False),
         sa.Column("list_unit_price_kurus", sa.BigInteger(), nullable=False),
         sa.Column(
             "status",

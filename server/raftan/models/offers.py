@@ -71,6 +71,8 @@ class Offer(UuidModel):
     batch: Mapped[str]
     expiry_date: Mapped[date]
     qty_available: Mapped[int]
+    # The units that orders took and did not return. Reconciliation compares it with the orders.
+    qty_sold: Mapped[int] = mapped_column(server_default="0", default=0)
     list_unit_price_kurus: Mapped[Kurus]
     status: Mapped[OfferStatus]
     pause_reason: Mapped[PauseReason | None]

@@ -35,6 +35,7 @@ def lock_offers(offer_ids: Iterable[UUID]) -> dict[UUID, Offer]:
 
 def reserve_stock(offer: Offer, qty: int) -> None:
     offer.qty_available -= qty
+    offer.qty_sold += qty
     if offer.qty_available == 0:
         offer.status = OfferStatus.SOLD_OUT
     update_best_price(offer)
@@ -42,6 +43,7 @@ def reserve_stock(offer: Offer, qty: int) -> None:
 
 def restore_stock(offer: Offer, qty: int) -> None:
     offer.qty_available += qty
+    offer.qty_sold -= qty
     if offer.status is OfferStatus.SOLD_OUT:
         offer.status = OfferStatus.ACTIVE
         if offer.expiry_date < get_earliest_sellable_expiry():

@@ -1,1 +1,4 @@
-export default {};
+import StatementScreen from './StatementScreen';
+import WalletScreen from './WalletScreen';
+
+export default { Wallet: WalletScreen, Statement: StatementScreen };

@@ -1,0 +1,1 @@
+"""A member's balances, payout history and monthly statements."""
