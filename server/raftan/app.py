@@ -1,6 +1,6 @@
 """Application factory."""
 
-from flask import Flask
+from flask import Flask, Response
 from flask_smorest import Api
 from socketio import RedisManager
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -10,6 +10,7 @@ from raftan.discovery import import_modules
 from raftan.errors import ErrorSchema, register_error_handlers
 from raftan.extensions import limiter, mail, socketio
 from raftan.gateways import Gateways
+from raftan.request_logging import init_request_logging
 from raftan.settings import Settings
 from raftan.task_queue import REDIS_TIMEOUT_SECONDS, init_task_queue
 
@@ -27,6 +28,8 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     app.json.sort_keys = app.json.ensure_ascii = False  # type: ignore[attr-defined]
     app.extensions.update(settings=settings, gateways=gateways)
 
+    init_request_logging(app)
+    app.after_request(add_security_headers)
     register_api(app)
     register_error_handlers(app)
     # These modules register their handlers on import.
@@ -42,6 +45,13 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     init_socketio(app, settings)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app
+
+
+def add_security_headers(response: Response) -> Response:
+    # Without no-store, a phone's HTTP cache keeps responses on disk after sign-out.
+    response.headers["Cache-Control"] = "no-store"
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    return response
 
 
 def register_api(app: Flask) -> Api:

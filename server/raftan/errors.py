@@ -1,16 +1,21 @@
 """The API's one error shape, and the handlers that produce it."""
 
+import logging
 from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import Any
 
-from flask import Flask
+from flask import Flask, g
 from marshmallow import Schema, fields
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from raftan.i18n import Language, LocalizedText, get_request_language
 
 ErrorResponse = tuple[dict[str, Any], int]
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorSchema(Schema):
@@ -108,6 +113,14 @@ INTERNAL_ERROR = ErrorType(
         en="Something went wrong on our side. Please try again.",
     ),
 )
+DATABASE_UNAVAILABLE = ErrorType(
+    503,
+    "database_unavailable",
+    LocalizedText(
+        tr="Şu an hizmet veremiyoruz. Lütfen birazdan yeniden deneyin.",
+        en="We are unavailable right now. Please try again shortly.",
+    ),
+)
 INVALID_VALUE = LocalizedText(
     tr="Bu değer eksik veya geçersiz.", en="This value is missing or invalid."
 )
@@ -121,6 +134,8 @@ ERROR_TYPES_BY_STATUS = {
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
+    app.register_error_handler(OperationalError, handle_database_error)
+    app.register_error_handler(PoolTimeoutError, handle_database_error)
     # The JSON decoder raises RecursionError for a body that is nested too deeply.
     app.register_error_handler(RecursionError, lambda _: handle_api_error(ApiError(BAD_REQUEST)))
 
@@ -133,6 +148,13 @@ def handle_api_error(error: ApiError) -> ErrorResponse:
         "field_errors": {error.field: message} if error.field else {},
         "details": error.details,
     }, error.error_type.status
+
+
+def handle_database_error(error: Exception) -> ErrorResponse:
+    logger.error("database is unavailable", exc_info=error)
+    # The failed session cannot load the member's language.
+    g.pop("member", None)
+    return handle_api_error(ApiError(DATABASE_UNAVAILABLE))
 
 
 def handle_http_exception(error: HTTPException) -> ErrorResponse:

@@ -2,9 +2,10 @@
 
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
-from flask_mail import Mail
 from flask_socketio import SocketIO
 
+from raftan.smtp import VerifiedMail
+
 limiter = Limiter(get_remote_address)
-mail = Mail()
+mail = VerifiedMail()
 socketio = SocketIO()
