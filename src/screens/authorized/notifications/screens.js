@@ -1,1 +1,3 @@
-export default {};
+import NotificationInboxScreen from './NotificationInboxScreen';
+
+export default { Notifications: NotificationInboxScreen };

@@ -1,1 +1,3 @@
-export default {};
+import ThreadScreen from './ThreadScreen';
+
+export default { Thread: ThreadScreen };
