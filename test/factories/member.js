@@ -1,5 +1,26 @@
 import { buildPharmacySummary, createId } from './common';
 
+export const buildUpload = overrides => ({
+  id: createId(),
+  file_name: 'ruhsat.pdf',
+  content_type: 'application/pdf',
+  size_bytes: 182000,
+  ...overrides,
+});
+
+export const buildOwnPharmacy = overrides => ({
+  ...buildPharmacySummary({ name: 'Çınar Eczanesi' }),
+  license_no: '3401928',
+  tax_no: '1234567890',
+  address: 'Örnek Mahallesi, Deneme Sokak No: 1',
+  phone: '+905550000000',
+  iban: 'TR809999900000000000000001',
+  submitted_at: '2027-01-08T09:12:00+00:00',
+  license_document: buildUpload(),
+  iban_change: null,
+  ...overrides,
+});
+
 export const buildMember = overrides => ({
   id: createId(),
   email: 'ayse@raftan.example',
@@ -7,14 +28,11 @@ export const buildMember = overrides => ({
   status: 'approved',
   reject_reason: null,
   language: 'tr',
-  pharmacy: {
-    ...buildPharmacySummary({ name: 'Çınar Eczanesi' }),
-    license_no: '3401928',
-    tax_no: '1234567890',
-    address: 'Örnek Mahallesi, Deneme Sokak No: 1',
-    phone: '+905550000000',
-    iban: 'TR809999900000000000000001',
-  },
+  notify_orders: true,
+  notify_listings: true,
+  notify_support: true,
+  notify_by_email: true,
+  pharmacy: buildOwnPharmacy(),
   ...overrides,
 });
 
@@ -30,12 +48,4 @@ export const buildConfiguration = () => ({
   commission_basis_points: 500,
   withholding_basis_points: 0,
   min_shelf_life_days: 30,
-});
-
-export const buildUpload = overrides => ({
-  id: createId(),
-  file_name: 'ruhsat.pdf',
-  content_type: 'application/pdf',
-  size_bytes: 182000,
-  ...overrides,
 });

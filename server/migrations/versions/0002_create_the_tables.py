@@ -404,6 +404,7 @@ def upgrade() -> None:
                 "pending",
                 "approved",
                 "rejected",
+                "cancelled",
                 name="ibanchangestatus",
                 native_enum=False,
                 length=32,
@@ -411,11 +412,25 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("is_announced", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["pharmacy_id"], ["pharmacies.id"], name=op.f("fk_iban_changes_pharmacy_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_iban_changes")),
+    )
+    op.create_index(
+        op.f("ix_iban_changes_pharmacy_id_created_at"),
+        "iban_changes",
+        ["pharmacy_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_iban_changes_unannounced",
+        "iban_changes",
+        ["created_at"],
+        unique=False,
+        postgresql_where="NOT is_announced",
     )
     op.create_index(
         "uq_iban_changes_pending",
@@ -1372,6 +1387,12 @@ def downgrade() -> None:
     op.drop_index(
         "uq_iban_changes_pending", table_name="iban_changes", postgresql_where="status = 'pending'"
     )
+    op.drop_index(
+        "ix_iban_changes_unannounced",
+        table_name="iban_changes",
+        postgresql_where="NOT is_announced",
+    )
+    op.drop_index(op.f("ix_iban_changes_pharmacy_id_created_at"), table_name="iban_changes")
     op.drop_table("iban_changes")
     op.drop_index(op.f("ix_device_tokens_member_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.i18n import Language
 from raftan.models.base import CreatedAt, UuidModel
+from raftan.models.uploads import Upload
 
 
 class MemberRole(StrEnum):
@@ -25,6 +26,7 @@ class IbanChangeStatus(StrEnum):
     PENDING = "pending"
     APPROVED = "approved"
     REJECTED = "rejected"
+    CANCELLED = "cancelled"
 
 
 class Member(UuidModel):
@@ -77,6 +79,19 @@ class Pharmacy(UuidModel):
     rating_sum: Mapped[int] = mapped_column(default=0)
 
     member: Mapped[Member] = relationship(back_populates="pharmacy")
+    license_document: Mapped[Upload | None] = relationship(
+        primaryjoin="foreign(Pharmacy.license_doc_path) == Upload.path", viewonly=True
+    )
+    iban_changes: Mapped[list["IbanChange"]] = relationship(
+        order_by="IbanChange.created_at", viewonly=True
+    )
+
+    @property
+    def iban_change(self) -> "IbanChange | None":
+        """The latest request, if it is pending or was rejected."""
+        latest = self.iban_changes[-1] if self.iban_changes else None
+        visible_statuses = (IbanChangeStatus.PENDING, IbanChangeStatus.REJECTED)
+        return latest if latest and latest.status in visible_statuses else None
 
     @property
     def rating_average(self) -> float | None:
@@ -92,12 +107,16 @@ class IbanChange(UuidModel):
             unique=True,
             postgresql_where="status = 'pending'",
         ),
+        Index(None, "pharmacy_id", "created_at"),
+        Index("ix_iban_changes_unannounced", "created_at", postgresql_where="NOT is_announced"),
     )
 
     pharmacy_id: Mapped[UUID] = mapped_column(ForeignKey("pharmacies.id"))
     iban: Mapped[str]
     status: Mapped[IbanChangeStatus] = mapped_column(default=IbanChangeStatus.PENDING)
     reject_reason: Mapped[str | None]
+    # Whether the e-mail that reports the request was sent.
+    is_announced: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
 
     pharmacy: Mapped[Pharmacy] = relationship()

@@ -1,5 +1,6 @@
 """Identifies a file by its bytes, and removes the metadata of photos."""
 
+import struct
 from io import BytesIO
 
 from PIL import ExifTags, Image, ImageOps
@@ -76,7 +77,8 @@ def reencode_jpeg(content: bytes) -> bytes:
             output_image = image.convert("RGB").resize(size)
     except Image.DecompressionBombError as error:
         raise ApiError(IMAGE_TOO_LARGE) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, LookupError, TypeError, struct.error) as error:
+        # Pillow's parsers raise each of these for malformed input.
         raise ApiError(CORRUPT_FILE) from error
 
     # Pillow copies the comment in `info` to the output, and can fail on other tags of the input.
