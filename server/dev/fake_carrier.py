@@ -17,6 +17,10 @@ EXTRA_PARCEL_KURUS = 3500
 ZONE_SURCHARGE_KURUS = 500
 
 
+def get_tracking_no(shipment_id: UUID) -> str:
+    return f"73{shipment_id.int % 10**10:010d}"
+
+
 class FakeCarrierGateway:
     def __init__(self, store: FakeStore, public_url: str) -> None:
         self.store = store
@@ -76,5 +80,5 @@ class FakeCarrierGateway:
         self.store.update_document("shipments", shipment_id, status=status)
 
     def describe_shipment(self, shipment_id: UUID, status: CarrierStatus) -> CarrierShipment:
-        tracking_no = f"73{shipment_id.int % 10**10:010d}"
-        return CarrierShipment(tracking_no, f"{self.public_url}/dev/labels/{shipment_id}", status)
+        label_url = f"{self.public_url}/dev/labels/{shipment_id}"
+        return CarrierShipment(get_tracking_no(shipment_id), label_url, status)

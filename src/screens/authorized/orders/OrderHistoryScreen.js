@@ -1,9 +1,118 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMember } from '../../../api/member';
+import { useOrdersQuery } from '../../../api/orders';
+import EmptyState from '../../../components/view/EmptyState';
+import FilterChip from '../../../components/view/FilterChip';
+import HorizontalScroller from '../../../components/view/HorizontalScroller';
+import LinkButton from '../../../components/view/LinkButton';
+import PagedList from '../../../components/view/PagedList';
 import ScreenLayout from '../../../components/view/ScreenLayout';
+import SegmentedTabs from '../../../components/view/SegmentedTabs';
+import { palette, spacing } from '../../../styles/theme';
+import { ORDER_STATUSES } from './OrderStatusChip';
+import OrderSummaryCard from './OrderSummaryCard';
 
-const OrderHistoryScreen = () => {
-  const { t } = useTranslation();
-  return <ScreenLayout title={t('common.tabs.orders')} />;
+const SIDES = ['buying', 'selling'];
+// A seller sees an order only once it is paid.
+const STATUSES_BY_SIDE = {
+  buying: ORDER_STATUSES,
+  selling: ORDER_STATUSES.filter(status => status !== 'awaiting_payment'),
 };
+const EMPTY_STATE_TABS = { buying: 'Home', selling: 'Selling' };
+
+const renderOrder = ({ item }) => <OrderSummaryCard order={item} />;
+
+const OrderHistoryScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { side = 'buying', status } = route.params ?? {};
+  const query = useOrdersQuery(side, status);
+  // A suspended member has no tabs to go to.
+  const canTrade = useMember().status === 'approved';
+
+  const selectStatus = nextStatus =>
+    navigation.setParams({ status: nextStatus });
+
+  const emptyState = status ? (
+    <EmptyState
+      icon="filter-variant"
+      tone="neutral"
+      title={t('orders.list.noMatches', {
+        status: t(`orders.status.${status}`),
+      })}
+      actionLabel={t('orders.list.showAll')}
+      onAction={() => selectStatus(undefined)}
+    />
+  ) : (
+    <EmptyState
+      icon="package-variant-closed"
+      title={t(`orders.list.emptyTitle.${side}`)}
+      message={t(`orders.list.emptyMessage.${side}`)}
+      actionLabel={t(`orders.list.emptyAction.${side}`)}
+      onAction={
+        canTrade ? () => navigation.navigate(EMPTY_STATE_TABS[side]) : undefined
+      }
+    />
+  );
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      title={t('common.tabs.orders')}
+      headerAction={
+        canTrade &&
+        side === 'selling' && (
+          <LinkButton
+            label={t('orders.list.myListings')}
+            onPress={() => navigation.navigate('Selling')}
+          />
+        )
+      }
+      subheader={
+        <SegmentedTabs
+          options={SIDES.map(value => ({
+            value,
+            label: t(`orders.side.${value}`),
+          }))}
+          value={side}
+          onChange={nextSide =>
+            navigation.setParams({ side: nextSide, status: undefined })
+          }
+        />
+      }
+    >
+      <View style={styles.filters}>
+        <HorizontalScroller key={side}>
+          {[undefined, ...STATUSES_BY_SIDE[side]].map(option => (
+            <FilterChip
+              key={option ?? 'all'}
+              role="radio"
+              label={
+                option ? t(`orders.status.${option}`) : t('orders.list.all')
+              }
+              isSelected={option === status}
+              onPress={() => selectStatus(option)}
+            />
+          ))}
+        </HorizontalScroller>
+      </View>
+      <PagedList
+        key={`${side}:${status}`}
+        query={query}
+        renderItem={renderOrder}
+        emptyState={emptyState}
+        placeholderShape="productList"
+      />
+    </ScreenLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  filters: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    backgroundColor: palette.surface,
+  },
+});
 
 export default OrderHistoryScreen;

@@ -1,1 +1,9 @@
-export default {};
+import AnswerDisputeScreen from './AnswerDisputeScreen';
+import OrderDetailScreen from './OrderDetailScreen';
+import ReportProblemScreen from './ReportProblemScreen';
+
+export default {
+  OrderDetail: OrderDetailScreen,
+  ReportProblem: ReportProblemScreen,
+  AnswerDispute: AnswerDisputeScreen,
+};
