@@ -17,6 +17,7 @@ from raftan.checkout.availability import (
     get_unavailability_reason,
 )
 from raftan.checkout.cart_pricing import Cart, group_by_seller, price_line
+from raftan.checkout.status import IS_OPEN
 from raftan.database import get_one_or_404, session, with_row_lock
 from raftan.errors import NOT_FOUND, ApiError
 from raftan.gateways.errors import GatewayError
@@ -71,8 +72,9 @@ def get_cart(buyer: Pharmacy) -> Cart:
     except GatewayError as error:
         logger.warning("no shipping fees for destination=%s: %r", buyer.city, error)
         shipping_fees = {}
-    checkout_id = next((line.checkout_id for line in lines if line.checkout_id), None)
-    open_checkout = session.get(Checkout, checkout_id) if checkout_id else None
+    open_checkout = session.scalar(
+        select(Checkout).where(Checkout.buyer_pharmacy_id == buyer.id, IS_OPEN)
+    )
     return Cart(group_by_seller(lines, buyer, shipping_fees), open_checkout)
 
 

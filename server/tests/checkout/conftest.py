@@ -1,6 +1,10 @@
+from datetime import timedelta
+
 import pytest
 
 from dev.factories import OfferFactory, PharmacyFactory
+from raftan.clock import get_current_time
+from tests.support.checkout import open_checkout
 
 
 @pytest.fixture
@@ -17,3 +21,14 @@ def client(create_client, buyer):
 def offer():
     """120 units at 100.00, or 85.00 from 10 and 75.00 from 50. Shipping to `buyer` is 54.90."""
     return OfferFactory()
+
+
+@pytest.fixture
+def checkout(client, offer):
+    """An open checkout of 904.90: 10 units of `offer`, and shipping."""
+    return open_checkout(client, offer)
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))

@@ -4,16 +4,9 @@ import pytest
 
 from dev.factories import OfferFactory, PharmacyFactory
 from raftan.clock import get_current_date
-from raftan.database import session
 from raftan.models.members import MemberStatus
 from raftan.models.offers import OfferStatus, PauseReason
-from tests.support.checkout import accept_line, add_to_cart, list_cart_lines
-
-
-def update_row(row, **values):
-    for name, value in values.items():
-        setattr(row, name, value)
-    session.commit()
+from tests.support.checkout import accept_line, add_to_cart, list_cart_lines, update_row
 
 
 @pytest.fixture

@@ -5,6 +5,9 @@ from uuid import UUID, uuid4
 from flask import current_app
 
 from raftan.app_context import get_gateways
+from raftan.database import session
+from raftan.models.orders import Order
+from tests.support.database import list_rows
 
 
 def add_to_cart(client, offer, qty=10, **seen_figures):
@@ -53,3 +56,25 @@ def charge_card(checkout):
 def pay_checkout(checkout):
     charge_card(checkout)
     return send_callback(checkout)
+
+
+def retry_payment(client, checkout):
+    return client.post(f"/checkouts/{checkout['id']}/attempts")
+
+
+def abandon_checkout(client, checkout):
+    return client.post(f"/checkouts/{checkout['id']}/cancel")
+
+
+def poll_checkout(client, checkout):
+    return client.get(f"/checkouts/{checkout['id']}")
+
+
+def list_order_statuses():
+    return [order.status for order in list_rows(Order)]
+
+
+def update_row(row, **values):
+    for name, value in values.items():
+        setattr(row, name, value)
+    session.commit()

@@ -1,0 +1,52 @@
+"""The two ends of an open checkout: paid and cancelled. Callers hold its row lock and commit."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy.orm import joinedload
+
+from raftan.database import session, with_row_lock
+from raftan.models.checkout import CartLine, Checkout, CheckoutStatus
+from raftan.models.orders import Order, OrderActor, OrderStatus
+from raftan.orders.transitions import cancel_orders, lock_orders, transition_order
+from raftan.realtime import get_member_room, publish_change
+
+IS_OPEN = Checkout.status == CheckoutStatus.OPEN
+
+
+def lock_checkouts(*conditions: ColumnElement[bool]) -> Sequence[Checkout]:
+    statement = (
+        select(Checkout)
+        .where(*conditions)
+        .order_by(Checkout.id)
+        .options(joinedload(Checkout.buyer, innerjoin=True))
+    )
+    return session.scalars(with_row_lock(statement)).all()
+
+
+def mark_paid(checkout: Checkout, payment_ref: str) -> None:
+    checkout.status = CheckoutStatus.PAID
+    session.execute(delete(CartLine).where(CartLine.checkout_id == checkout.id))
+    for order in lock_orders(Order.checkout_id == checkout.id):
+        order.payment_ref = payment_ref
+        transition_order(order, OrderStatus.PAID, OrderActor.SYSTEM)
+    publish_checkout_change(checkout, "checkout", "cart")
+
+
+def mark_cancelled(checkouts: Sequence[Checkout], actor: OrderActor) -> None:
+    """Cancel the checkouts' orders, which restores the stock, and release their cart lines."""
+    if not checkouts:
+        return
+    for checkout in checkouts:
+        checkout.status = CheckoutStatus.CANCELLED
+        publish_checkout_change(checkout, "checkout", "cart")
+    checkout_ids = [checkout.id for checkout in checkouts]
+    session.execute(
+        update(CartLine).where(CartLine.checkout_id.in_(checkout_ids)).values(checkout_id=None)
+    )
+    cancel_orders(lock_orders(Order.checkout_id.in_(checkout_ids)), actor)
+
+
+def publish_checkout_change(checkout: Checkout, *resources: str) -> None:
+    for resource in resources:
+        publish_change(get_member_room(checkout.buyer.member_id), resource, checkout.id)
