@@ -1,1 +1,4 @@
-export default {};
+import CardPaymentScreen from './CardPaymentScreen';
+import CheckoutScreen from './CheckoutScreen';
+
+export default { Checkout: CheckoutScreen, CardPayment: CardPaymentScreen };
