@@ -39,6 +39,8 @@ def prepare_database(*, reset: bool) -> None:
     settings.upload_directory.mkdir(parents=True, exist_ok=True)
     app = create_dev_app()
     app.extensions["fake_store"].create_table()
+    # The seed does its follow-up work itself, so the tasks that it queues go nowhere.
+    app.extensions["celery"].conf.broker_url = "memory://"
     with app.app_context():
         seed_empty_database(app.extensions["fake_store"])
 

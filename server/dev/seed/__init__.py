@@ -5,9 +5,16 @@ from random import Random
 from sqlalchemy import delete, exists, select
 
 from dev.fake_store import FakeStore, documents
-from dev.seed.members import create_applications, create_pharmacies, create_staff
-from dev.seed.offers import create_offers
+from dev.seed.conversations import create_conversations, settle_notifications
+from dev.seed.members import (
+    create_applications,
+    create_pharmacies,
+    create_staff,
+    request_iban_change,
+)
+from dev.seed.offers import FEATURED_OFFERS, create_offers
 from dev.seed.products import create_products, create_unapproved_products
+from dev.seed.trades import TradeRunner
 from raftan.database import session
 from raftan.models.base import Base
 from raftan.models.members import Member
@@ -24,7 +31,7 @@ def seed_empty_database(store: FakeStore) -> None:
     elif session.scalar(select(exists(Member))):
         return
     store.put_document(*RUNNING_MARKER, {})
-    create_seed_data()
+    create_seed_data(store)
     store.pop_document(*RUNNING_MARKER)
 
 
@@ -35,12 +42,19 @@ def delete_all_rows() -> None:
     session.commit()
 
 
-def create_seed_data() -> None:
+def create_seed_data(store: FakeStore) -> None:
     random = Random(RANDOM_SEED)
     staff = create_staff()
     pharmacies = create_pharmacies(staff)
     create_applications(staff)
     list_prices = create_products()
     create_unapproved_products(pharmacies["seller"])
-    create_offers(random, pharmacies, list_prices)
+    offers = create_offers(random, pharmacies, list_prices)
+    session.commit()
+
+    # The featured offers keep the stock that dev/README.md gives.
+    runner = TradeRunner(random, store, staff, pharmacies, offers[len(FEATURED_OFFERS) :])
+    create_conversations(staff, pharmacies, runner.run_trades())
+    request_iban_change(pharmacies["falez"])
+    settle_notifications()
     session.commit()

@@ -8,7 +8,7 @@ from dev.factories import PharmacyFactory, StaffFactory, create_iban
 from dev.seed.licenses import attach_license
 from raftan.clock import get_current_time
 from raftan.database import session
-from raftan.models.members import Member, MemberStatus, Pharmacy
+from raftan.models.members import IbanChange, Member, MemberStatus, Pharmacy
 from raftan.models.staff import StaffAction, StaffDecision
 
 EMAIL_DOMAIN = "raftan.example"
@@ -122,3 +122,8 @@ def create_applications(staff: Member) -> None:
     rejected.member.status = MemberStatus.REJECTED
     rejected.member.reject_reason = REJECT_REASON
     add_decision(staff, rejected, StaffAction.REJECT_APPLICATION, timedelta(days=2), REJECT_REASON)
+
+
+def request_iban_change(pharmacy: Pharmacy) -> None:
+    requested_at = get_current_time() - timedelta(hours=3)
+    session.add(IbanChange(pharmacy=pharmacy, iban=create_iban(77), created_at=requested_at))
