@@ -1076,6 +1076,12 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column(
+            "folded_subject",
+            sa.Text(),
+            sa.Computed("fold_text(subject)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("last_message_excerpt", sa.Text(), nullable=False),
         sa.Column("is_last_message_from_staff", sa.Boolean(), nullable=False),
         sa.Column("member_unread_count", sa.Integer(), nullable=False),

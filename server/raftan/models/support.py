@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.models.base import CreatedAt, UuidModel
@@ -30,6 +30,7 @@ class SupportThread(UuidModel):
     status: Mapped[ThreadStatus] = mapped_column(default=ThreadStatus.OPEN)
     # An excerpt of the first message.
     subject: Mapped[str]
+    folded_subject: Mapped[str] = mapped_column(Computed("fold_text(subject)", persisted=True))
     last_message_excerpt: Mapped[str]
     is_last_message_from_staff: Mapped[bool] = mapped_column(default=False)
     member_unread_count: Mapped[int] = mapped_column(default=0)

@@ -2,7 +2,7 @@
 
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, String, cast, func
+from sqlalchemy import ColumnElement, String, cast, func
 
 from raftan.models.members import Member, Pharmacy
 from raftan.models.orders import Order
@@ -40,17 +40,13 @@ def list_inbox_threads(
 
 
 def create_search_condition(search_text: str) -> ColumnElement[bool]:
-    is_matching_member = contains_folded(Member.email, search_text) | Member.pharmacy.has(
-        contains_folded(Pharmacy.name, search_text)
-    )
+    folded_text = func.fold_text(search_text)
+    is_matching_pharmacy = func.strpos(func.fold_text(Pharmacy.name), folded_text) > 0
+    is_matching_email = func.strpos(Member.email, folded_text) > 0
     # The app shows an order number in groups of three digits.
     is_matching_order = cast(Order.number, String) == search_text.replace(" ", "")
     return (
-        contains_folded(SupportThread.subject, search_text)
-        | SupportThread.member.has(is_matching_member)
+        (func.strpos(SupportThread.folded_subject, folded_text) > 0)
+        | SupportThread.member.has(is_matching_email | Member.pharmacy.has(is_matching_pharmacy))
         | SupportThread.order.has(is_matching_order)
     )
-
-
-def contains_folded(column: SQLColumnExpression[str | None], text: str) -> ColumnElement[bool]:
-    return func.strpos(func.fold_text(column), func.fold_text(text)) > 0

@@ -1,3 +1,4 @@
+import NewThreadScreen from './NewThreadScreen';
 import ThreadScreen from './ThreadScreen';
 
-export default { Thread: ThreadScreen };
+export default { Thread: ThreadScreen, NewThread: NewThreadScreen };

@@ -1,0 +1,23 @@
+const { randomUUID } = require('node:crypto');
+
+/** `client` comes from `createApiClient`. */
+const createThread = (client, body, orderId) =>
+  client('POST', '/threads', {
+    body,
+    order_id: orderId,
+    idempotency_key: randomUUID(),
+  });
+
+const sendMessage = (client, thread, body) =>
+  client('POST', `/threads/${thread.id}/messages`, {
+    body,
+    idempotency_key: randomUUID(),
+  });
+
+/** Writes and sends a message in the open thread or the new-thread form. */
+const submitMessage = async (page, text) => {
+  await page.getByRole('textbox', { name: 'Mesajınız' }).fill(text);
+  await page.getByRole('button', { name: 'Gönder', exact: true }).click();
+};
+
+module.exports = { createThread, sendMessage, submitMessage };
