@@ -1,0 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
+import httpClient from './httpClient';
+import { PERSISTED } from './queries';
+
+/** @returns {Promise<import('./schema').components['schemas']['HomeOverview']>} */
+const fetchHome = ({ signal }) =>
+  httpClient.get('/home', undefined, { signal });
+
+export const useHomeQuery = () =>
+  useQuery({ queryKey: ['home'], queryFn: fetchHome, meta: PERSISTED });
