@@ -6,6 +6,8 @@ from uuid import UUID
 from flask import Blueprint, request
 
 from dev.order_factories import DEFAULT_QTY, create_order_with_status, set_carrier_status
+from raftan.business_days import add_business_days
+from raftan.clock import get_current_time
 from raftan.database import session
 from raftan.gateways.carrier import CarrierStatus
 from raftan.models.members import Pharmacy
@@ -43,6 +45,11 @@ def update_carrier_status(order_id: UUID) -> dict[str, str]:
         session.get_one(Order, order_id), CarrierStatus(request.get_json()["status"])
     )
     return {}
+
+
+@blueprint.post("/next-business-day")
+def get_next_business_day() -> dict[str, str]:
+    return {"date": add_business_days(get_current_time(), 1).isoformat()}
 
 
 def describe_pharmacy(pharmacy: Pharmacy) -> dict[str, Any]:

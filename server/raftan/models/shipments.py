@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from raftan.clock import get_current_time
 from raftan.models.base import CreatedAt, Kurus, UuidModel
 from raftan.models.orders import Order
 
@@ -39,3 +40,7 @@ class Shipment(UuidModel):
     created_at: Mapped[CreatedAt]
 
     order: Mapped[Order] = relationship(back_populates="shipment")
+
+    @property
+    def is_leased(self) -> bool:
+        return self.lease_expires_at is not None and self.lease_expires_at > get_current_time()

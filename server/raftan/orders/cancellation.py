@@ -15,7 +15,7 @@ from raftan.models.shipments import Shipment
 from raftan.orders.permissions import OrderAction, get_actor, lock_order_for_action
 from raftan.orders.shipments import translate_carrier_errors
 from raftan.orders.tracking import apply_carrier_report
-from raftan.orders.transitions import transition_order
+from raftan.orders.transitions import ACTION_NOT_ALLOWED, transition_order
 
 ALREADY_WITH_CARRIER = ErrorType(
     409,
@@ -32,8 +32,10 @@ def cancel_order(pharmacy: Pharmacy, order_id: UUID) -> None:
     order = lock_order_for_action(pharmacy, order_id, OrderAction.CANCEL)
     with translate_carrier_errors():
         cancel_unshipped_order(order, get_actor(order, pharmacy))
-    if order.status is not OrderStatus.CANCELLED:
+    if order.status in (OrderStatus.SHIPPED, OrderStatus.DELIVERED):
         raise ApiError(ALREADY_WITH_CARRIER)
+    if order.status is not OrderStatus.CANCELLED:
+        raise ApiError(ACTION_NOT_ALLOWED, details={"status": order.status})
 
 
 def cancel_unshipped_order(order: Order, actor: OrderActor) -> None:

@@ -112,10 +112,9 @@ def create_shipment(seller: Pharmacy, order_id: UUID, carrier_code: str, parcel_
 @contextmanager
 def hold_lease(shipment: Shipment) -> Iterator[None]:
     """Exclude other requests for the label. Commits, which releases the caller's order lock."""
-    now = get_current_time()
-    if shipment.lease_expires_at is not None and shipment.lease_expires_at > now:
+    if shipment.is_leased:
         raise ApiError(LABEL_IN_PROGRESS)
-    shipment.lease_expires_at = now + LEASE_DURATION
+    shipment.lease_expires_at = get_current_time() + LEASE_DURATION
     session.commit()
     try:
         yield

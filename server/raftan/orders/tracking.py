@@ -72,6 +72,7 @@ def advance_order(order: Order, shipment_status: ShipmentStatus, voided_by: Orde
 
 def needs_polling(order: Order, shipment: Shipment) -> bool:
     if order.status is OrderStatus.CANCELLED:
-        return shipment.status is ShipmentStatus.CREATED
+        # A request that holds the lease may still produce a label to void.
+        return shipment.status is ShipmentStatus.CREATED or shipment.is_leased
     is_settled = order.status in (OrderStatus.CONFIRMED, OrderStatus.REFUNDED)
     return not is_settled and RANKS_BY_STATUS[shipment.status] < FINAL_RANK
