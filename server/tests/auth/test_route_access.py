@@ -4,6 +4,7 @@ from uuid import UUID
 
 import pytest
 from flask import Flask
+from werkzeug.routing import IntegerConverter
 
 from dev.factories import MemberFactory, PharmacyFactory, StaffFactory
 from raftan.app import register_api
@@ -31,6 +32,7 @@ ANONYMOUS_PATHS = {
     "/configuration",
     "/health",
     "/payments/callback",
+    "/ready",
 }
 # The first path segments that a member without approval may reach.
 APPLICANT_RESOURCES = {"auth", "devices", "me", "notifications", "threads", "uploads"}
@@ -53,7 +55,10 @@ def list_routes():
 
 
 def create_path_values(rule):
-    return {name: 1 if f"<int:{name}>" in rule.rule else UUID(int=0) for name in rule.arguments}
+    return {
+        name: converter.min or 1 if isinstance(converter, IntegerConverter) else UUID(int=0)
+        for name, converter in rule._converters.items()
+    }
 
 
 ROUTES = list_routes()

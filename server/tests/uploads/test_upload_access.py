@@ -5,6 +5,7 @@ import pytest
 import time_machine
 
 from dev.factories import PharmacyFactory, StaffFactory
+from dev.order_factories import create_order_with_status
 from raftan.clock import get_current_time
 from raftan.database import session
 from raftan.errors import ApiError
@@ -34,6 +35,25 @@ def test_staff_can_download(create_client, upload_id):
 
 def test_unrelated_member_gets_404(create_client, upload_id):
     assert get_download_status(create_client(PharmacyFactory().member), upload_id) == 404
+
+
+def test_only_the_parties_of_its_order_can_download(create_client):
+    order, other_order = create_order_with_status("paid"), create_order_with_status("paid")
+    upload_id = UUID(post_upload(create_client(order.buyer.member)).json["id"])
+    attach_uploads(order.buyer.member, [upload_id], content_types=[PDF], order_id=order.id)
+    session.commit()
+
+    assert get_download_status(create_client(order.seller.member), upload_id) == 200
+    assert get_download_status(create_client(other_order.seller.member), upload_id) == 404
+
+
+def test_other_party_of_an_order_cannot_download_the_licence(create_client):
+    order = create_order_with_status("paid")
+    upload_id = UUID(post_upload(create_client(order.buyer.member)).json["id"])
+    attach_uploads(order.buyer.member, [upload_id], content_types=[PDF])
+    session.commit()
+
+    assert get_download_status(create_client(order.seller.member), upload_id) == 404
 
 
 def test_upload_of_another_member_cannot_be_attached(upload_id):

@@ -1,1 +1,3 @@
-export default {};
+import ApplicationFormScreen from './ApplicationFormScreen';
+
+export default { ApplicationForm: ApplicationFormScreen };

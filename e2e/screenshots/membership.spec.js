@@ -1,0 +1,113 @@
+const { fillApplication, fillField } = require('../support/application');
+const { expect, findText, pressButton, test } = require('../support/fixtures');
+const {
+  saveLoadedScreenshots,
+  saveOfflineScreenshot,
+  saveQueryStateScreenshots,
+  saveScreenshot,
+} = require('../support/screenshots');
+const { callControl, readLatestCode } = require('../support/server');
+
+const saveScreenshotAt = async (page, text, name) => {
+  await findText(page, text).last().scrollIntoViewIfNeeded();
+  await saveScreenshot(page, name);
+};
+
+test('application form', async ({ openApp }) => {
+  const page = await openApp((await callControl('/members')).email);
+  await expect(findText(page, 'Raftan yalnızca eczacılara açık')).toBeVisible();
+  await saveLoadedScreenshots(page, 'application');
+  await saveOfflineScreenshot(page, 'application');
+  await pressButton(page, 'Başvuruyu gönder');
+  await expect(findText(page, 'Eczanenizin adını girin')).toBeVisible();
+  await saveScreenshot(page, 'application-invalid');
+  await saveScreenshotAt(page, 'Üyelik sözleşmesi', 'application-invalid-end');
+  await page.getByRole('button', { name: 'İl', exact: true }).click();
+  await saveScreenshot(page, 'application-provinces');
+  await pressButton(page, 'Kapat');
+
+  const buffer = await page.screenshot({ type: 'jpeg' });
+  const file = { name: 'Eczane ruhsatı.jpg', mimeType: 'image/jpeg', buffer };
+  await page.route('**/uploads', async route => {
+    await saveScreenshot(page, 'application-uploading');
+    await route.continue();
+  });
+  await fillApplication(page, { file });
+  await saveScreenshot(page, 'application-filled');
+  await page.unrouteAll();
+  await saveQueryStateScreenshots(page, 'file-viewer', /^\/uploads\//, () =>
+    pressButton(page, /dosyasını görüntüle/),
+  );
+  await pressButton(page, 'Yakınlaştır');
+  await saveScreenshot(page, 'file-viewer-enlarged');
+});
+
+const START_SCREENS = [
+  { name: 'application-pending', email: 'pending@raftan.example' },
+  { name: 'application-rejected', email: 'rejected@raftan.example' },
+  { name: 'suspension', email: 'suspended@raftan.example' },
+];
+
+START_SCREENS.forEach(({ name, email }) =>
+  test(name, async ({ openApp }) => {
+    const englishPage = await openApp(email, { language: 'en' });
+    await expect(findText(englishPage, 'Write to our team')).toBeVisible();
+    await saveScreenshot(englishPage, `${name}-en`);
+
+    const page = await openApp(email);
+    await expect(findText(page, 'Sorunuzu ekibimize yazın')).toBeVisible();
+    await saveLoadedScreenshots(page, name);
+    await saveOfflineScreenshot(page, name);
+  }),
+);
+
+test('profile and account deletion', async ({ openApp }) => {
+  const page = await openApp('seller@raftan.example');
+  await pressButton(page, 'Profil');
+  await saveLoadedScreenshots(page, 'profile');
+  await saveScreenshotAt(page, 'Üyelik sözleşmesi', 'profile-end');
+  await saveOfflineScreenshot(page, 'profile');
+  await pressButton(page, 'Çıkış yap');
+  await saveScreenshot(page, 'profile-sign-out');
+  await pressButton(page, 'Vazgeç');
+  await saveQueryStateScreenshots(
+    page,
+    'account-deletion',
+    /deletion-blockers/,
+    () => pressButton(page, 'Hesabı sil'),
+  );
+});
+
+test('IBAN change', async ({ openApp }) => {
+  const { email } = await callControl('/pharmacies', {
+    name: 'Çınar Eczanesi',
+  });
+  const page = await openApp(email);
+  await pressButton(page, 'Profil');
+  await pressButton(page, 'Değiştir');
+  await fillField(page, 'Yeni IBAN', 'TR59 9999 8012 3456 7890 1234 56');
+  await saveLoadedScreenshots(page, 'iban-change');
+  await pressButton(page, 'Onay kodu gönder');
+  await expect(findText(page, 'E-postanıza bakın')).toBeVisible();
+  await saveLoadedScreenshots(page, 'iban-change-code');
+  await fillField(page, '6 haneli kod', await readLatestCode(email));
+  await saveScreenshotAt(page, 'Yeni IBAN inceleniyor', 'profile-iban-pending');
+});
+
+test('profile in English', async ({ openApp }) => {
+  const { email } = await callControl('/pharmacies', {
+    name: 'Çınar Eczanesi',
+  });
+  const page = await openApp(email, { language: 'en' });
+  await pressButton(page, 'Profile');
+  await saveScreenshot(page, 'profile-en');
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await saveScreenshot(page, 'account-deletion-confirm-en');
+});
+
+test('staff profile', async ({ openApp }) => {
+  const page = await openApp('staff@raftan.example');
+  await pressButton(page, 'Profil');
+  await saveScreenshot(page, 'profile-staff');
+});

@@ -1,0 +1,1 @@
+"""Deletes a member's account, and keeps its financial records."""
