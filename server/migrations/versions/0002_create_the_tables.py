@@ -48,6 +48,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_members_auth_subject")),
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
     )
+    op.create_index(op.f("ix_members_created_at_id"), "members", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_members_email_trigrams",
+        "members",
+        ["email"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_members_not_approved",
+        "members",
+        ["status"],
+        unique=False,
+        postgresql_where="status <> 'approved'",
+    )
     op.create_index(
         "ix_members_staff", "members", ["id"], unique=False, postgresql_where="role = 'staff'"
     )
@@ -170,6 +186,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_words(name)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("license_no", sa.Text(), nullable=False),
         sa.Column("tax_no", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
@@ -192,6 +214,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_pharmacies_iban"), "pharmacies", ["iban"], unique=False)
     op.create_index(op.f("ix_pharmacies_license_no"), "pharmacies", ["license_no"], unique=False)
+    op.create_index(op.f("ix_pharmacies_phone"), "pharmacies", ["phone"], unique=False)
+    op.create_index(
+        op.f("ix_pharmacies_search_name"),
+        "pharmacies",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_pharmacies_submitted_at_id"),
+        "pharmacies",
+        ["submitted_at", "id"],
+        unique=False,
+        postgresql_where="verified_at IS NULL",
+    )
     op.create_index(op.f("ix_pharmacies_tax_no"), "pharmacies", ["tax_no"], unique=False)
     op.create_index(
         "uq_pharmacies_verified_license_no",
@@ -293,6 +331,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("staff_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("counterparty_id", sa.Uuid(), nullable=True),
         sa.Column(
             "action",
             sa.Enum(
@@ -300,11 +339,15 @@ def upgrade() -> None:
                 "reject_application",
                 "approve_iban",
                 "reject_iban",
+                "verify_phone",
+                "unverify_phone",
                 "suspend_member",
                 "reinstate_member",
                 "approve_product",
+                "correct_product",
                 "restrict_product",
                 "refund_dispute",
+                "partially_refund_dispute",
                 "release_dispute",
                 "retry_transfer",
                 name="staffaction",
@@ -314,8 +357,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_label", sa.Text(), nullable=True),
         sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["counterparty_id"], ["members.id"], name=op.f("fk_staff_decisions_counterparty_id")
+        ),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_staff_decisions_member_id")
         ),
@@ -325,7 +373,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_decisions")),
     )
     op.create_index(
-        op.f("ix_staff_decisions_member_id"), "staff_decisions", ["member_id"], unique=False
+        op.f("ix_staff_decisions_counterparty_id"),
+        "staff_decisions",
+        ["counterparty_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_staff_decisions_member_id_created_at_id"),
+        "staff_decisions",
+        ["member_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "checkouts",
@@ -1408,7 +1465,8 @@ def downgrade() -> None:
         op.f("ix_checkouts_expires_at"), table_name="checkouts", postgresql_where="status = 'open'"
     )
     op.drop_table("checkouts")
-    op.drop_index(op.f("ix_staff_decisions_member_id"), table_name="staff_decisions")
+    op.drop_index(op.f("ix_staff_decisions_member_id_created_at_id"), table_name="staff_decisions")
+    op.drop_index(op.f("ix_staff_decisions_counterparty_id"), table_name="staff_decisions")
     op.drop_table("staff_decisions")
     op.drop_index(
         op.f("ix_products_search_vector"),
@@ -1425,6 +1483,18 @@ def downgrade() -> None:
         postgresql_where="verified_at IS NOT NULL",
     )
     op.drop_index(op.f("ix_pharmacies_tax_no"), table_name="pharmacies")
+    op.drop_index(
+        op.f("ix_pharmacies_submitted_at_id"),
+        table_name="pharmacies",
+        postgresql_where="verified_at IS NULL",
+    )
+    op.drop_index(
+        op.f("ix_pharmacies_search_name"),
+        table_name="pharmacies",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_pharmacies_phone"), table_name="pharmacies")
     op.drop_index(op.f("ix_pharmacies_license_no"), table_name="pharmacies")
     op.drop_index(op.f("ix_pharmacies_iban"), table_name="pharmacies")
     op.drop_table("pharmacies")
@@ -1454,4 +1524,14 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("verification_codes")
     op.drop_index("ix_members_staff", table_name="members", postgresql_where="role = 'staff'")
+    op.drop_index(
+        "ix_members_not_approved", table_name="members", postgresql_where="status <> 'approved'"
+    )
+    op.drop_index(
+        "ix_members_email_trigrams",
+        table_name="members",
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_members_created_at_id"), table_name="members")
     op.drop_table("members")

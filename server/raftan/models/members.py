@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.i18n import Language
@@ -31,6 +31,16 @@ class IbanChangeStatus(StrEnum):
 
 class Member(UuidModel):
     __tablename__ = "members"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index("ix_members_not_approved", "status", postgresql_where="status <> 'approved'"),
+        Index(
+            "ix_members_email_trigrams",
+            "email",
+            postgresql_using="gin",
+            postgresql_ops={"email": "gin_trgm_ops"},
+        ),
+    )
 
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: str(uuid4()))
     # Stored in lower case. Account deletion sets it to NULL.
@@ -58,16 +68,26 @@ class Pharmacy(UuidModel):
             unique=True,
             postgresql_where="verified_at IS NOT NULL",
         ),
+        Index(None, "submitted_at", "id", postgresql_where="verified_at IS NULL"),
+        Index(
+            None,
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), unique=True)
     name: Mapped[str]
+    search_name: Mapped[str] = mapped_column(
+        Computed("normalize_words(name)", persisted=True), deferred=True
+    )
     license_no: Mapped[str] = mapped_column(index=True)
     tax_no: Mapped[str] = mapped_column(index=True)
     city: Mapped[str]
     district: Mapped[str]
     address: Mapped[str]
-    phone: Mapped[str]
+    phone: Mapped[str] = mapped_column(index=True)
     phone_verified: Mapped[bool] = mapped_column(default=False)
     iban: Mapped[str] = mapped_column(index=True)
     # The `path` of the Upload that holds the licence.

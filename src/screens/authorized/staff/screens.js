@@ -1,1 +1,7 @@
-export default {};
+import LookupScreen from './LookupScreen';
+import MemberDetailScreen from './members/MemberDetailScreen';
+
+export default {
+  StaffLookup: LookupScreen,
+  StaffMember: MemberDetailScreen,
+};

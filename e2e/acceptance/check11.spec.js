@@ -1,0 +1,49 @@
+const {
+  expect,
+  findText,
+  openTab,
+  pressButton,
+  test,
+} = require('../support/fixtures');
+const { callControl, createApiClient } = require('../support/server');
+const {
+  confirmWithReason,
+  expandDispute,
+  openConsole,
+} = require('../support/staff');
+
+test('check 11: a dispute holds the payout until staff refund the order', async ({
+  openApp,
+}) => {
+  const order = await callControl('/orders', { status: 'shipped' });
+  const sendAsSeller = await createApiClient(order.seller.email);
+  const buyerPage = await openApp(order.buyer.email);
+  await openTab(buyerPage, 'Siparişler');
+  await pressButton(buyerPage, order.seller.name);
+
+  await pressButton(buyerPage, 'Sorun bildir');
+  await buyerPage.getByRole('radio', { name: /^Hasarlı/ }).click();
+  await buyerPage.getByRole('textbox').fill('Koli ıslak, şişeler kırık.');
+  await pressButton(buyerPage, 'Bildirimi gönder');
+
+  await expect(findText(buyerPage, 'İtiraz var').last()).toBeVisible();
+  await callControl(`/orders/${order.id}/advance-time`, { days: 30 });
+  expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
+    status: 'disputed',
+    payout: null,
+  });
+
+  const staffPage = await openConsole(openApp);
+  await expandDispute(staffPage, order);
+  await expect(findText(staffPage, 'Koli ıslak, şişeler kırık.')).toBeVisible();
+  await pressButton(staffPage, 'Tam iade');
+  await confirmWithReason(staffPage, 'İtiraz haklı', 'Kararı uygula');
+
+  await expect(
+    findText(buyerPage, '₺4.229,90 kartınıza iade edildi.').first(),
+  ).toBeVisible();
+  expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
+    status: 'refunded',
+    payout: null,
+  });
+});

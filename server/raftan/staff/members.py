@@ -1,0 +1,99 @@
+"""Look-up of members, and verification of their phone numbers."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.orm import contains_eager
+
+from raftan.database import get_one_or_404, session, with_row_lock
+from raftan.errors import ALREADY_DECIDED, ApiError
+from raftan.models.members import Member, MemberRole, Pharmacy
+from raftan.models.offers import Offer, OfferStatus
+from raftan.models.orders import Order, OrderStatus
+from raftan.models.staff import StaffAction
+from raftan.models.transfers import Payout, TransferStatus
+from raftan.pagination import Page, paginate
+from raftan.realtime import get_member_room, publish_change
+from raftan.staff.decisions import record_decision
+from raftan.staff.member_search import match_member
+from raftan.staff.pharmacy_records import PharmacyRecord, load_pharmacy_records
+from raftan.staff.versions import verify_version
+
+# True from the payment until the carrier scans the label.
+IS_UNSHIPPED = Order.auto_cancel_at.is_not(None)
+
+
+@dataclass(frozen=True)
+class MemberActivity:
+    """What a suspension would affect."""
+
+    active_offer_count: int
+    unpaid_order_count: int
+    unshipped_sale_count: int
+    unsent_payout_kurus: int
+
+
+@dataclass(frozen=True)
+class MemberDetail:
+    member: Member
+    record: PharmacyRecord | None
+    activity: MemberActivity | None
+
+
+def select_members() -> Select[Member]:
+    return select(Member).where(Member.role == MemberRole.MEMBER, Member.deleted_at.is_(None))
+
+
+def select_members_with_pharmacy() -> Select[Member]:
+    return select_members().outerjoin(Member.pharmacy).options(contains_eager(Member.pharmacy))
+
+
+def list_members(q: str, cursor: str | None, limit: int) -> Page[Member]:
+    statement = select_members_with_pharmacy().where(match_member(q))
+    return paginate(statement, [Member.created_at, Member.id], cursor, limit, descending=True)
+
+
+def get_member_detail(member_id: UUID) -> MemberDetail:
+    member = get_one_or_404(select_members_with_pharmacy().where(Member.id == member_id))
+    if member.pharmacy is None:
+        return MemberDetail(member, None, None)
+    [record] = load_pharmacy_records([member.pharmacy])
+    return MemberDetail(member, record, get_member_activity(member.pharmacy.id))
+
+
+def get_member_activity(pharmacy_id: UUID) -> MemberActivity:
+    def select_count(*conditions: ColumnElement[bool]) -> Select[int]:
+        return select(func.count()).where(*conditions)
+
+    is_seller = Order.seller_pharmacy_id == pharmacy_id
+    is_party = is_seller | (Order.buyer_pharmacy_id == pharmacy_id)
+    statements = [
+        select_count(Offer.seller_pharmacy_id == pharmacy_id, Offer.status == OfferStatus.ACTIVE),
+        select_count(is_party, Order.status == OrderStatus.AWAITING_PAYMENT),
+        select_count(is_seller, IS_UNSHIPPED),
+        select(func.coalesce(func.sum(Payout.amount_kurus), 0)).where(
+            Payout.pharmacy_id == pharmacy_id, Payout.status != TransferStatus.SENT
+        ),
+    ]
+    row = session.execute(select(*(statement.scalar_subquery() for statement in statements))).one()
+    return MemberActivity(*map(int, row))
+
+
+def set_phone_verified(staff: Member, member_id: UUID, phone: str, is_verified: bool) -> None:
+    """`phone` is the number that the agent called; a resubmission may have replaced it."""
+    pharmacy = lock_member_pharmacy(member_id)
+    verify_version(pharmacy.phone, phone)
+    if pharmacy.phone_verified == is_verified:
+        raise ApiError(ALREADY_DECIDED)
+    pharmacy.phone_verified = is_verified
+    action = StaffAction.VERIFY_PHONE if is_verified else StaffAction.UNVERIFY_PHONE
+    record_decision(staff, action, pharmacy.id, member_id)
+    publish_change(get_member_room(member_id), "me")
+    session.commit()
+
+
+def lock_member_pharmacy(member_id: UUID) -> Pharmacy:
+    """Lock the member, then the pharmacy. Every decision about an account starts here."""
+    get_one_or_404(with_row_lock(select_members().where(Member.id == member_id)))
+    return get_one_or_404(with_row_lock(select(Pharmacy).filter_by(member_id=member_id)))

@@ -1,0 +1,41 @@
+import pytest
+
+from dev.factories import MemberFactory, PharmacyFactory
+from raftan.models.members import Member
+from tests.support.database import list_rows, reload_row
+
+
+@pytest.fixture
+def create_staff(app):
+    return lambda email: app.test_cli_runner().invoke(args=["staff", "create", email])
+
+
+def test_created_account_opens_the_console(create_staff, create_client):
+    create_staff("Agent@Raftan.example")
+
+    [member] = list_rows(Member, email="agent@raftan.example")
+
+    assert create_client(member).get("/staff/counts").status_code == 200
+
+
+def test_member_without_a_pharmacy_becomes_staff(create_staff):
+    member = MemberFactory()
+
+    create_staff(member.email)
+
+    assert reload_row(member).role == "staff"
+
+
+def test_member_with_a_pharmacy_is_refused(create_staff):
+    member = PharmacyFactory().member
+
+    result = create_staff(member.email)
+
+    assert (result.exit_code, reload_row(member).role) == (1, "member")
+
+
+def test_invalid_address_is_refused(create_staff):
+    result = create_staff("agent")
+
+    assert "'agent' is not an address" in result.output
+    assert list_rows(Member) == []
