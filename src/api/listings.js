@@ -1,0 +1,77 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import httpClient from './httpClient';
+import {
+  INLINE_ERROR,
+  PERSISTED,
+  useApiMutation,
+  usePagedQuery,
+} from './queries';
+
+/** @typedef {import('./schema').components['schemas']['Listing']} Listing */
+/** @typedef {import('./schema').components['schemas']['BulkResult']} BulkResult */
+
+const AFFECTED_RESOURCES = ['listings', 'offers', 'home'];
+
+/** @returns {Promise<Listing>} */
+const saveListing = ({ offerId, ...body }) =>
+  offerId
+    ? httpClient.patch(`/offers/${offerId}`, body)
+    : httpClient.post('/offers', body);
+
+/** @returns {Promise<BulkResult>} */
+const changeStatuses = body =>
+  httpClient.post('/listings/status-changes', body);
+
+/** @returns {Promise<BulkResult>} */
+const changePrices = body => httpClient.post('/listings/price-changes', body);
+
+const useListingMutation = (mutationFn, options) =>
+  useApiMutation({ mutationFn, invalidates: AFFECTED_RESOURCES, ...options });
+
+/** `filter` is `{ q, status }`. The results of a text search are not stored for offline use. */
+export const useListingsQuery = filter =>
+  usePagedQuery({
+    queryKey: ['listings', 'list', filter],
+    url: '/listings',
+    params: filter,
+    placeholderData: keepPreviousData,
+    meta: filter.q ? undefined : PERSISTED,
+  });
+
+/** The editor starts from current values, so this query keeps no cache. */
+export const useListingQuery = offerId =>
+  useQuery({
+    queryKey: ['listings', 'detail', offerId],
+    queryFn: () => httpClient.get(`/listings/${offerId}`),
+    enabled: Boolean(offerId),
+    gcTime: 0,
+  });
+
+export const useCompetitionQuery = productId =>
+  useQuery({
+    queryKey: ['offers', 'competition', productId],
+    queryFn: () => httpClient.get(`/products/${productId}/competition`),
+    enabled: Boolean(productId),
+  });
+
+/** Loads the ids of all listings that match a filter, beyond the pages on screen. */
+export const useLoadListingIds = () =>
+  useMutation({
+    mutationFn: async filter =>
+      (await httpClient.get('/listings/ids', filter)).offer_ids,
+  });
+
+/** Creates a listing, or changes the one with `offerId`. */
+export const useSaveListing = options =>
+  useListingMutation(saveListing, options);
+
+export const useDeleteListing = () =>
+  useListingMutation(offerId => httpClient.delete(`/offers/${offerId}`), {
+    meta: INLINE_ERROR,
+  });
+
+export const useChangeListingStatuses = () =>
+  useListingMutation(changeStatuses, { meta: INLINE_ERROR });
+
+export const useChangeListingPrices = () =>
+  useListingMutation(changePrices, { meta: INLINE_ERROR });
