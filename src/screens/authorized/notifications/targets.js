@@ -22,6 +22,8 @@ export const TARGETS = {
     icon: 'store',
     tone: 'warning',
     routeName: 'ListingEditor',
+    // For a notification about several listings, which has no id.
+    listRouteName: 'ListingSelection',
     idParameter: 'offerId',
   },
   wallet: { icon: 'wallet', tone: 'success', routeName: 'Wallet' },
@@ -30,7 +32,10 @@ export const TARGETS = {
 
 /** Returns the route that `notification` opens, or null if `routeNames` does not include it. */
 export const getTargetRoute = ({ target, target_id: targetId }, routeNames) => {
-  const { routeName, idParameter } = TARGETS[target] ?? {};
+  const { routeName, listRouteName, idParameter } = TARGETS[target] ?? {};
+  if (!targetId && routeNames.includes(listRouteName)) {
+    return { name: listRouteName };
+  }
   if (!routeNames.includes(routeName) || (idParameter && !targetId)) {
     return null;
   }
