@@ -113,7 +113,9 @@ def test_polling_voids_the_unseen_label_of_a_cancelled_order(ship, post_as, orde
     assert [label["status"] for label in fake_store.list_documents("shipments")] == ["cancelled"]
 
 
-def test_cancellation_during_the_carrier_call_wins(ship, create_client, order, gateways, monkeypatch):
+def test_cancellation_during_the_carrier_call_wins(
+    ship, create_client, order, gateways, monkeypatch
+):
     client = create_client(order.seller.member)
     create_label = gateways.carrier.create_shipment
 
