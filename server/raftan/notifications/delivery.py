@@ -67,7 +67,7 @@ def send_email(member_id: UUID) -> None:
     unread = [
         notification
         for notification in claimed
-        if notification.read_at is None and is_email_enabled(member, notification.topic)
+        if notification.read_at is None and is_email_enabled(member, notification)
     ]
     if unread:
         mail.send(create_email(member, unread))

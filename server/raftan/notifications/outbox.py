@@ -57,7 +57,7 @@ def notify_member(
     if is_push_enabled(member, notification.topic):
         notification.push_due_at = now
         enqueue_after_commit(push_notification, str(notification.id))
-    if is_email_enabled(member, notification.topic):
+    if is_email_enabled(member, notification):
         delay = timedelta(minutes=get_settings().unread_notification_email_minutes)
         notification.email_due_at = now + delay
 

@@ -1,9 +1,7 @@
 """Which channels a member's preferences allow. The inbox receives every notification."""
 
 from raftan.models.members import Member
-from raftan.models.notifications import NotificationTopic
-
-EMAILED_TOPICS = (NotificationTopic.ACCOUNT, NotificationTopic.ORDERS, NotificationTopic.SUPPORT)
+from raftan.models.notifications import Notification, NotificationTarget, NotificationTopic
 
 
 def is_push_enabled(member: Member, topic: NotificationTopic) -> bool:
@@ -15,10 +13,11 @@ def is_push_enabled(member: Member, topic: NotificationTopic) -> bool:
     }[topic]
 
 
-def is_email_enabled(member: Member, topic: NotificationTopic) -> bool:
+def is_email_enabled(member: Member, notification: Notification) -> bool:
     return (
         member.email is not None
         and member.notify_by_email
-        and topic in EMAILED_TOPICS
-        and is_push_enabled(member, topic)
+        # News of another pharmacy's offer concerns no money or deadline of the member.
+        and notification.target is not NotificationTarget.OFFER
+        and is_push_enabled(member, notification.topic)
     )

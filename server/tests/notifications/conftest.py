@@ -16,10 +16,16 @@ def member():
 def add_notification():
     """Return a function that notifies a member and commits, or with `commit=False` does not."""
 
-    def notify_about_order(member, topic=NotificationTopic.ORDERS, label="1", commit=True):
+    def notify_about_order(
+        member,
+        topic=NotificationTopic.ORDERS,
+        target=NotificationTarget.ORDER,
+        label="1",
+        commit=True,
+    ):
         notification_type = NotificationType(
             topic,
-            NotificationTarget.ORDER,
+            target,
             title=LocalizedText(tr="Sipariş {label}", en="Order {label}"),
             body=LocalizedText(tr="{total_kurus} ödendi.", en="{total_kurus} was paid."),
         )

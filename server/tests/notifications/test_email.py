@@ -8,7 +8,7 @@ from dev.factories import MemberFactory
 from raftan.clock import get_current_time
 from raftan.database import session
 from raftan.extensions import mail
-from raftan.models.notifications import NotificationTopic
+from raftan.models.notifications import NotificationTarget, NotificationTopic
 from raftan.notifications.tasks import email_unread_notifications
 from tests.support.database import run_concurrently
 
@@ -75,12 +75,15 @@ def test_read_notification_is_not_mailed(member, add_notification, create_client
     assert read_mail(member.email) == []
 
 
-def test_listing_notification_is_not_mailed(member, add_notification, read_mail):
-    add_notification(member, NotificationTopic.LISTINGS)
+@pytest.mark.parametrize(("target", "expected_count"), [("listing", 1), ("offer", 0)])
+def test_own_listings_are_mailed_and_others_offers_are_not(
+    member, add_notification, read_mail, target, expected_count
+):
+    add_notification(member, NotificationTopic.LISTINGS, NotificationTarget(target))
 
     run_sweep_after(16)
 
-    assert read_mail(member.email) == []
+    assert len(read_mail(member.email)) == expected_count
 
 
 @pytest.mark.parametrize("preference", ["notify_by_email", "notify_orders"])

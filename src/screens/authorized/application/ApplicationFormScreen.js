@@ -9,6 +9,7 @@ import Notice from '../../../components/view/Notice';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import useValidatedForm from '../../../hooks/useValidatedForm';
 import { spacing } from '../../../styles/theme';
+import useRequestNotificationPermission from '../notifications/useRequestNotificationPermission';
 import ApplicationFields from './ApplicationFields';
 import {
   createApplicationSchema,
@@ -22,6 +23,7 @@ const ApplicationFormScreen = ({ navigation, headerAction }) => {
   const { pharmacy, reject_reason: rejectReason } = useMember();
   const submitApplication = useSubmitApplication();
   const isUploading = useIsUploading();
+  const requestPermission = useRequestNotificationPermission();
   const scrollRef = useRef();
   const form = useValidatedForm(
     createApplicationSchema(t),
@@ -30,7 +32,10 @@ const ApplicationFormScreen = ({ navigation, headerAction }) => {
 
   const handleSubmit = form.handleSubmit(values =>
     submitApplication.mutate(toApplicationRequest(values), {
-      onSuccess: () => navigation.popTo('ApplicationStatus'),
+      onSuccess: () => {
+        navigation.popTo('ApplicationStatus');
+        requestPermission();
+      },
       onError: form.showFieldErrors,
     }),
   );

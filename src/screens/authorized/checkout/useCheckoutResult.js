@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckoutQuery } from '../../../api/checkout';
 import { showSuccessToast } from '../../../components/view/ToastHost';
+import useRequestNotificationPermission from '../notifications/useRequestNotificationPermission';
 
 const AFFECTED_RESOURCES = ['cart', 'orders', 'offers', 'home'];
 
@@ -13,6 +14,7 @@ const useCheckoutResult = checkoutId => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const queryClient = useQueryClient();
+  const requestPermission = useRequestNotificationPermission();
   const checkoutQuery = useCheckoutQuery(checkoutId);
   const { status, orders } = checkoutQuery.data ?? {};
 
@@ -25,6 +27,7 @@ const useCheckoutResult = checkoutId => {
     );
     if (status === 'paid') {
       showSuccessToast(t('checkout.paid'));
+      requestPermission();
       navigation.popTo('Tabs', {
         screen: 'Orders',
         params: { side: 'buying' },
@@ -33,7 +36,15 @@ const useCheckoutResult = checkoutId => {
         navigation.navigate('OrderDetail', { orderId: orders[0].id });
       }
     }
-  }, [isFocused, navigation, orders, queryClient, status, t]);
+  }, [
+    isFocused,
+    navigation,
+    orders,
+    queryClient,
+    requestPermission,
+    status,
+    t,
+  ]);
 
   return checkoutQuery;
 };

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useDeviceAdapters } from '../../../device/DeviceAdaptersContext';
 
 const STORAGE_KEY = 'hasRequestedNotificationPermission';
@@ -9,15 +10,16 @@ const STORAGE_KEY = 'hasRequestedNotificationPermission';
 const useRequestNotificationPermission = () => {
   const { notifications, storage } = useDeviceAdapters();
 
-  const requestOnce = async () => {
-    if ((await storage.getItem(STORAGE_KEY)) === null) {
-      await notifications.requestPermission();
-      await storage.setItem(STORAGE_KEY, 'true');
+  return useCallback(async () => {
+    try {
+      if ((await storage.getItem(STORAGE_KEY)) === null) {
+        await notifications.requestPermission();
+        await storage.setItem(STORAGE_KEY, 'true');
+      }
+    } catch {
+      // The key is still unset, so the next call asks again.
     }
-  };
-
-  // After a failure the key is still unset, so the next call asks again.
-  return () => requestOnce().catch(() => {});
+  }, [notifications, storage]);
 };
 
 export default useRequestNotificationPermission;

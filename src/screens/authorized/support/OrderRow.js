@@ -5,15 +5,11 @@ import useFormatters from '../../../hooks/useFormatters';
 import { formatOrderNumber } from '../../../utils/text';
 import OrderStatusChip from '../orders/OrderStatusChip';
 
-/** `description` precedes the order's date and total. */
+/** `description` is the line above the order's date and total. */
 const OrderRow = ({ order, description, ...rowProps }) => {
   const { t } = useTranslation();
   const { formatDate, formatKurus } = useFormatters();
-  const details = [
-    description,
-    formatDate(order.created_at, 'day'),
-    formatKurus(order.total_kurus),
-  ];
+  const date = formatDate(order.created_at, 'day');
 
   return (
     <ListRow
@@ -21,7 +17,7 @@ const OrderRow = ({ order, description, ...rowProps }) => {
       title={t('support.order.title', {
         number: formatOrderNumber(order.number),
       })}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={`${description}\n${date} · ${formatKurus(order.total_kurus)}`}
       trailing={<OrderStatusChip status={order.status} />}
       {...rowProps}
     />

@@ -5,7 +5,7 @@ import Column from '../../../components/view/Column';
 import ListRow from '../../../components/view/ListRow';
 import Monogram from '../../../components/view/Monogram';
 import StatusChip from '../../../components/view/StatusChip';
-import { spacing } from '../../../styles/theme';
+import { palette, spacing } from '../../../styles/theme';
 import OrderRow from './OrderRow';
 import { getMemberName } from './threadDisplay';
 
@@ -63,7 +63,12 @@ const ThreadContext = ({ thread: { member, order }, isStaffView }) => {
 };
 
 const styles = StyleSheet.create({
-  context: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  context: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.divider,
+  },
 });
 
 export default ThreadContext;

@@ -6,6 +6,7 @@ import { INLINE_ERROR } from '../../../../api/queries';
 import { showErrorToast } from '../../../../components/view/ToastHost';
 import useFormatters from '../../../../hooks/useFormatters';
 import useValidatedForm from '../../../../hooks/useValidatedForm';
+import useRequestNotificationPermission from '../../notifications/useRequestNotificationPermission';
 import showSavedToast from '../showSavedToast';
 import createListingSchema from './listingSchema';
 import { formatListing, NEW_LISTING_VALUES, parseTerms } from './listingValues';
@@ -14,6 +15,7 @@ import { formatListing, NEW_LISTING_VALUES, parseTerms } from './listingValues';
 const useListingForm = (currentListing, configuration) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const requestPermission = useRequestNotificationPermission();
   const formatters = useFormatters();
   // A refetch must not move the stock that the seller saw, or a save would undo a sale.
   const [listing, setListing] = useState(currentListing);
@@ -51,6 +53,9 @@ const useListingForm = (currentListing, configuration) => {
   const handleSuccess = savedListing => {
     showSavedToast(savedListing);
     navigation.popTo('Tabs', { screen: 'Selling' });
+    if (savedListing.status !== 'draft') {
+      requestPermission();
+    }
   };
 
   const handleError = error => {
