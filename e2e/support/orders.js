@@ -1,4 +1,5 @@
 const { randomUUID } = require('node:crypto');
+const { expect, openTab, pressButton } = require('./fixtures');
 const { callControl, createApiClient } = require('./server');
 
 /**
@@ -41,7 +42,21 @@ const createPaidOrder = async options => {
   return purchase;
 };
 
+/** Edits an offer as its seller. */
+const changeOffer = async (seller, offer, changes) => {
+  const sendRequest = await createApiClient(seller.email);
+  await sendRequest('PATCH', `/offers/${offer.id}`, changes);
+};
+
 const findCardPage = page => page.frameLocator('iframe');
+
+/** Goes from any tab through Cart and Checkout to the card page. */
+const openCardPage = async page => {
+  await openTab(page, 'Sepet');
+  await pressButton(page, 'Ödemeye geç');
+  await pressButton(page, 'Kartla öde');
+  await expect(findCardPage(page).getByRole('button')).toBeVisible();
+};
 
 /** Picks the bank's answer on the open card page, and submits it. */
 const submitCardPage = async (page, answer = 'Onay') => {
@@ -50,9 +65,11 @@ const submitCardPage = async (page, answer = 'Onay') => {
 };
 
 module.exports = {
+  changeOffer,
   createCartLine,
   createPaidOrder,
   createUnpaidOrder,
   findCardPage,
+  openCardPage,
   submitCardPage,
 };

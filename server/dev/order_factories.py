@@ -4,19 +4,27 @@ from datetime import timedelta
 from typing import cast
 from uuid import uuid4
 
+from sqlalchemy import select
+
 from dev.factories import OfferFactory, PharmacyFactory, StaffFactory
 from dev.fake_carrier import CARRIERS, FakeCarrierGateway
 from dev.fake_payment import FakePaymentGateway
 from raftan.app_context import get_gateways, get_settings
+from raftan.checkout.attempts import start_attempt
+from raftan.checkout.payment_results import sync_attempt
 from raftan.clock import get_current_time
 from raftan.database import session
 from raftan.gateways.carrier import CarrierStatus
-from raftan.gateways.payment import Buyer, PaymentItem
-from raftan.models.checkout import Checkout, CheckoutStatus, PaymentAttempt, PaymentAttemptStatus
+from raftan.models.checkout import (
+    CartLine,
+    Checkout,
+    PaymentAttempt,
+)
 from raftan.models.disputes import DisputeReason, DisputeResolution
 from raftan.models.members import Member, Pharmacy
 from raftan.models.offers import Offer
-from raftan.models.orders import Order, OrderActor, OrderStatus
+from raftan.models.orders import Order, OrderStatus
+from raftan.offers.pricing import get_unit_price
 from raftan.offers.stock import lock_offers
 from raftan.orders.cancellation import cancel_order
 from raftan.orders.confirmation import confirm_order
@@ -24,7 +32,7 @@ from raftan.orders.creation import create_order
 from raftan.orders.disputes import report_problem, resolve_dispute
 from raftan.orders.shipments import create_shipment
 from raftan.orders.tracking import poll_shipment
-from raftan.orders.transitions import lock_order, lock_orders, transition_order
+from raftan.orders.transitions import lock_order
 
 DEFAULT_QTY = 49
 SHIPPING_KURUS = 6490
@@ -61,19 +69,32 @@ def create_unpaid_orders(
 ) -> list[Order]:
     """Open one checkout with an order for each list of (offer, qty) pairs."""
     checkout = Checkout(
+        id=uuid4(),
         buyer_pharmacy_id=buyer.id,
         idempotency_key=uuid4().hex,
         total_kurus=0,
         expires_at=get_current_time() + timedelta(minutes=get_settings().reservation_minutes),
     )
     session.add(checkout)
-    lock_offers(offer.id for lines in lines_per_seller for offer, _ in lines)
+    all_lines = [line for lines in lines_per_seller for line in lines]
+    lock_offers(offer.id for offer, _ in all_lines)
+    session.add_all(
+        CartLine(
+            member_id=buyer.member_id,
+            offer_id=offer.id,
+            qty=qty,
+            unit_price_snapshot_kurus=get_unit_price(offer, qty),
+            qty_available_snapshot=offer.qty_available,
+            checkout_id=checkout.id,
+        )
+        for offer, qty in all_lines
+    )
     orders = [
         create_order(checkout, buyer, lines[0][0].seller, lines, SHIPPING_KURUS)
         for lines in lines_per_seller
     ]
     checkout.total_kurus = sum(order.total_kurus for order in orders)
-    session.commit()
+    start_attempt(checkout, buyer, orders)
     return orders
 
 
@@ -84,7 +105,7 @@ def advance_order_to(order: Order, status: OrderStatus, staff: Member | None = N
     advance_order_to(order, PREVIOUS_STATUSES[status], staff)
     match status:
         case OrderStatus.PAID:
-            pay_checkout(order.checkout, order.buyer)
+            pay_checkout(order.checkout)
         case OrderStatus.CANCELLED:
             cancel_order(order.seller, order.id)
         case OrderStatus.SHIPPED:
@@ -103,29 +124,10 @@ def advance_order_to(order: Order, status: OrderStatus, staff: Member | None = N
     return order
 
 
-def pay_checkout(checkout: Checkout, buyer: Pharmacy) -> None:
-    provider = cast(FakePaymentGateway, get_gateways().payment)
-    orders = lock_orders(Order.checkout_id == checkout.id)
-    attempt = PaymentAttempt(
-        id=uuid4(),
-        checkout=checkout,
-        status=PaymentAttemptStatus.SUCCEEDED,
-        charged_kurus=checkout.total_kurus,
-    )
-    payment_session = provider.create_session(
-        attempt.id,
-        Buyer(buyer.id, buyer.name, buyer.member.email or "", buyer.member.language),
-        [PaymentItem(order.id, order.seller_pharmacy_id, order.total_kurus) for order in orders],
-        checkout.expires_at,
-    )
-    provider.charge_card(attempt.id)
-    attempt.payment_ref = payment_session.payment_ref
-    session.add(attempt)
-    checkout.status = CheckoutStatus.PAID
-    for order in orders:
-        order.payment_ref = attempt.payment_ref
-        transition_order(order, OrderStatus.PAID, OrderActor.SYSTEM)
-    session.commit()
+def pay_checkout(checkout: Checkout) -> None:
+    attempt = session.scalars(select(PaymentAttempt).filter_by(checkout_id=checkout.id)).one()
+    cast(FakePaymentGateway, get_gateways().payment).charge_card(attempt.id)
+    sync_attempt(attempt)
 
 
 def set_carrier_status(order: Order, status: CarrierStatus) -> None:

@@ -2,16 +2,29 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import joinedload
 
 from raftan.database import session, with_row_lock
 from raftan.models.checkout import CartLine, Checkout, CheckoutStatus
+from raftan.models.members import Pharmacy
 from raftan.models.orders import Order, OrderActor, OrderStatus
 from raftan.orders.transitions import cancel_orders, lock_orders, transition_order
 from raftan.realtime import get_member_room, publish_change
 
 IS_OPEN = Checkout.status == CheckoutStatus.OPEN
+
+# Unpaid orders change only under their checkout's row lock, so the joined rows cannot be stale.
+LOCK_UNPAID_ORDERS = with_row_lock(
+    select(Order)
+    .where(Order.checkout_id == bindparam("checkout_id"))
+    .order_by(Order.id)
+    .options(
+        joinedload(Order.events),
+        joinedload(Order.dispute),
+        joinedload(Order.seller, innerjoin=True).joinedload(Pharmacy.member, innerjoin=True),
+    )
+)
 
 
 def lock_checkouts(*conditions: ColumnElement[bool]) -> Sequence[Checkout]:
@@ -27,7 +40,8 @@ def lock_checkouts(*conditions: ColumnElement[bool]) -> Sequence[Checkout]:
 def mark_paid(checkout: Checkout, payment_ref: str) -> None:
     checkout.status = CheckoutStatus.PAID
     session.execute(delete(CartLine).where(CartLine.checkout_id == checkout.id))
-    for order in lock_orders(Order.checkout_id == checkout.id):
+    orders = session.scalars(LOCK_UNPAID_ORDERS, {"checkout_id": checkout.id}).unique().all()
+    for order in orders:
         order.payment_ref = payment_ref
         transition_order(order, OrderStatus.PAID, OrderActor.SYSTEM)
     publish_checkout_change(checkout, "checkout", "cart")

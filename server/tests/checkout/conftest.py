@@ -4,7 +4,14 @@ import pytest
 
 from dev.factories import OfferFactory, PharmacyFactory
 from raftan.clock import get_current_time
+from raftan.payments.reconciliation import list_violations
 from tests.support.checkout import open_checkout
+
+
+@pytest.fixture(autouse=True)
+def check_invariants(isolated_app_context):
+    yield
+    assert list_violations() == []
 
 
 @pytest.fixture

@@ -29,7 +29,8 @@ const openCardPage = async checkout => {
 };
 
 const resumeCheckout = checkout => {
-  api.reply('GET /cart', buildCart(undefined, { open_checkout: checkout }));
+  const { status, orders, attempt, ...summary } = checkout;
+  api.reply('GET /cart', buildCart(undefined, { open_checkout: summary }));
   api.reply(GET_CHECKOUT, checkout);
   return renderApp({ screenName: 'Checkout' });
 };
