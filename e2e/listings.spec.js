@@ -9,6 +9,7 @@ const {
   createUnknownGtin,
   EXPIRY_YEAR,
   fillFields,
+  pressSheetButton,
   scanBarcode,
 } = require('./support/listings');
 const { callControl, createApiClient } = require('./support/server');
@@ -24,9 +25,6 @@ const openSellingTab = async (openApp, seller) => {
   await openTab(page, 'Satış');
   return page;
 };
-
-const pressSheetButton = (page, name) =>
-  pressButton(page.getByRole('dialog').last(), name);
 
 test('a scanned DataMatrix is published with only quantity and prices typed', async ({
   openApp,

@@ -9,6 +9,7 @@ const {
   createUnknownGtin,
   EXPIRY_YEAR,
   fillFields,
+  pressSheetButton,
   scanBarcode,
   startListing,
 } = require('../support/listings');
@@ -55,9 +56,6 @@ const createSellerWithOffers = async () => {
   }
   return seller;
 };
-
-const pressSheetButton = (page, name) =>
-  pressButton(page.getByRole('dialog').last(), name);
 
 test('the Selling tab and bulk actions', async ({ openApp }) => {
   const page = await openApp((await createSellerWithOffers()).email);

@@ -19,6 +19,9 @@ const fillFields = async (page, textByLabel) => {
   }
 };
 
+const pressSheetButton = (page, name) =>
+  pressButton(page.getByRole('dialog').last(), name);
+
 const scanBarcode = async (page, text) => {
   await page.getByLabel('Simulated scan').fill(text);
   await page.keyboard.press('Enter');
@@ -38,6 +41,7 @@ module.exports = {
   createUnknownGtin,
   EXPIRY_YEAR,
   fillFields,
+  pressSheetButton,
   scanBarcode,
   startListing,
 };

@@ -13,6 +13,7 @@ from raftan.models.catalog import Product
 from raftan.models.members import Member, MemberStatus, Pharmacy
 from raftan.models.offers import Offer, OfferStatus
 from raftan.offers import listing
+from raftan.offers.insertion import insert_offers
 from raftan.offers.listing_errors import DUPLICATE_LISTING, STALE_QTY
 from raftan.offers.listing_terms import ListingTerms
 from raftan.offers.visibility import load_market_conditions, lock_offers_and_products, set_status
@@ -67,7 +68,7 @@ def create_offer(
         should_publish=status is OfferStatus.ACTIVE,
     )
     refuse_duplicate(seller, offer.product, offer.batch)
-    session.add(offer)
+    insert_offers([offer])
     commit_listing_changes(seller)
     return offer
 

@@ -79,7 +79,7 @@ def build_offer(
     *,
     should_publish: bool,
 ) -> Offer:
-    """Return a new offer, published or as a draft. The caller adds it to the session."""
+    """Return a new offer, published or as a draft. `insert_offers` stores it."""
     validate_terms(terms, product, conditions, should_publish=should_publish)
     offer = Offer(
         seller_pharmacy_id=seller.id,

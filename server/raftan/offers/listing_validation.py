@@ -1,6 +1,6 @@
 """Checks of single listing fields. Each raises an ApiError that names the field."""
 
-from datetime import date
+from datetime import date, timedelta
 from itertools import pairwise
 
 from raftan.errors import ApiError
@@ -19,7 +19,7 @@ def validate_expiry(expiry_date: date, conditions: MarketConditions) -> None:
     if expiry_date < conditions.earliest_expiry:
         day_count = (conditions.earliest_expiry - conditions.today).days
         raise ApiError(listing_errors.EXPIRY_TOO_SOON, field="expiry_date", day_count=day_count)
-    if expiry_date.year > conditions.today.year + MAX_SHELF_LIFE_YEARS:
+    if expiry_date > conditions.today + timedelta(days=365.25 * MAX_SHELF_LIFE_YEARS):
         raise ApiError(
             listing_errors.EXPIRY_TOO_FAR, field="expiry_date", year_count=MAX_SHELF_LIFE_YEARS
         )

@@ -1,9 +1,9 @@
 import pytest
 
-from dev.factories import OfferFactory
+from dev.factories import OfferFactory, ProductFactory
 from raftan.catalog.barcode_list import BarcodeListError, parse_barcode_list
-from raftan.models.offers import PauseReason
-from tests.support.database import reload_row
+from raftan.models.offers import Offer, OfferStatus, PauseReason
+from tests.support.database import list_rows, reload_row, run_concurrently
 from tests.support.listings import build_new_product
 
 BARCODE_FILE = "gtin,name\n08699999000010,ÖRNEKOL 500 MG\n08699999000011,HATALI ŞURUP\n"
@@ -73,3 +73,11 @@ def test_ordinary_ways_of_saving_give_the_same_list(content):
 def test_unclosed_quote_is_an_error():
     with pytest.raises(BarcodeListError, match="line 3"):
         parse_barcode_list(b'gtin,name\n8699999000010,"OPEN\n8699999000027,HIDDEN\n')
+
+
+def test_offer_published_during_an_import_does_not_stay_active(import_file, post_offer):
+    product_id = ProductFactory(gtin="08699999000010").id
+
+    run_concurrently(import_file, lambda: post_offer(product_id=product_id))
+
+    assert list_rows(Offer, status=OfferStatus.ACTIVE) == []

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fetchProductByGtin } from '../../../../api/products';
@@ -28,21 +28,34 @@ const ProductField = ({ form, shouldScan }) => {
   const [modal, setModal] = useState(shouldScan ? 'scanner' : null);
   const [newProductText, setNewProductText] = useState(null);
   const lookup = useMutation({ mutationFn: fetchProductByGtin });
+  const dataMatrixGtin = useRef(null);
   const scannedProduct = lookup.data;
   const isRestricted = scannedProduct?.review_status === 'restricted';
-
-  const handleSelect = product => {
-    lookup.reset();
-    field.onChange(product);
-  };
 
   const fillField = (name, text) =>
     form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
 
+  // A batch and expiry read from one product's box must not stay for another product.
+  const clearScannedFields = gtin => {
+    if (dataMatrixGtin.current && dataMatrixGtin.current !== gtin) {
+      dataMatrixGtin.current = null;
+      form.resetField('batch');
+      form.resetField('expiry_date');
+    }
+  };
+
+  const handleSelect = product => {
+    lookup.reset();
+    clearScannedFields(product.gtin);
+    field.onChange(product);
+  };
+
   const handleScan = ({ gtin, batch, expiryDate }) => {
     // The previous product must not stay beside this box's batch if the lookup fails.
     form.setValue('product', null);
+    clearScannedFields(gtin);
     if (batch) {
+      dataMatrixGtin.current = gtin;
       fillField('batch', batch);
       fillField('expiry_date', formatDate(expiryDate, 'numeric'));
     }

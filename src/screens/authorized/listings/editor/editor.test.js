@@ -30,14 +30,18 @@ const openListing = async overrides => {
   await screen.findByLabelText('Parti');
 };
 
+const reportScan = async text => {
+  const scanner = await screen.findByTestId('barcode-scanner');
+  await act(async () => fireEvent(scanner, 'scan', text));
+};
+
 const scanBarcode = async (text, products) => {
   api.reply('GET /products', { items: products });
   await renderApp({
     screenName: 'ListingEditor',
     params: { shouldScan: true },
   });
-  const scanner = await screen.findByTestId('barcode-scanner');
-  await act(async () => fireEvent(scanner, 'scan', text));
+  await reportScan(text);
 };
 
 test('a scanned medicine is refused with the law', async () => {
@@ -46,6 +50,22 @@ test('a scanned medicine is refused with the law', async () => {
   ]);
 
   expect(await screen.findByText(/6197 sayılı Kanun/)).toBeVisible();
+});
+
+test("another product does not keep a scanned box's batch", async () => {
+  await scanBarcode(DATA_MATRIX, [
+    buildCatalogProduct({ review_status: 'restricted' }),
+  ]);
+  await screen.findByText(/6197 sayılı Kanun/);
+  api.reply('GET /products', {
+    items: [buildCatalogProduct({ gtin: '08699999000027' })],
+  });
+  await pressButton('Barkod okut');
+
+  await reportScan('8699999000027');
+
+  await screen.findByRole('button', { name: 'Değiştir' });
+  expect(screen.getByLabelText('Parti')).toHaveDisplayValue('');
 });
 
 test('an unknown barcode opens the new-product form with its digits', async () => {
@@ -98,6 +118,19 @@ test("correcting one tier clears the next tier's ordering error", async () => {
   await screen.findByText(/önceki kademeden \(60\)/);
 
   await typeText('1. kademe en az adet', '5');
+
+  await waitFor(() =>
+    expect(screen.queryByText(/önceki kademeden/)).toBeNull(),
+  );
+});
+
+test("removing a tier clears the next tier's ordering error", async () => {
+  await openListing();
+  await typeText('1. kademe en az adet', '60');
+  await pressButton('Kaydet');
+  await screen.findByText(/önceki kademeden \(60\)/);
+
+  await pressButton('1. kademeyi kaldır');
 
   await waitFor(() =>
     expect(screen.queryByText(/önceki kademeden/)).toBeNull(),

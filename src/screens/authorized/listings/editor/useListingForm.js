@@ -28,11 +28,11 @@ const useListingForm = (currentListing, configuration) => {
 
   // Rules span fields, so changing one field can resolve another's error.
   useEffect(() => {
-    const subscription = watch((values, { type }) => {
+    const subscription = watch(values => {
       const invalidNames = Object.keys(values).filter(
         name => getFieldState(name).invalid,
       );
-      if (type === 'change' && invalidNames.length > 0) {
+      if (invalidNames.length > 0) {
         trigger(invalidNames);
       }
     });
