@@ -1,10 +1,5 @@
-const {
-  expect,
-  findText,
-  openTab,
-  pressButton,
-  test,
-} = require('../support/fixtures');
+const { expect, findText, pressButton, test } = require('../support/fixtures');
+const { expectOrderStatus, openPurchase } = require('../support/orderScreens');
 const { callControl, createApiClient } = require('../support/server');
 const {
   confirmWithReason,
@@ -17,16 +12,14 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
 }) => {
   const order = await callControl('/orders', { status: 'shipped' });
   const sendAsSeller = await createApiClient(order.seller.email);
-  const buyerPage = await openApp(order.buyer.email);
-  await openTab(buyerPage, 'Siparişler');
-  await pressButton(buyerPage, order.seller.name);
+  const buyerPage = await openPurchase(openApp, order);
 
   await pressButton(buyerPage, 'Sorun bildir');
   await buyerPage.getByRole('radio', { name: /^Hasarlı/ }).click();
-  await buyerPage.getByRole('textbox').fill('Koli ıslak, şişeler kırık.');
+  await buyerPage.getByLabel('Açıklama').fill('Koli ıslak, şişeler kırık.');
   await pressButton(buyerPage, 'Bildirimi gönder');
 
-  await expect(findText(buyerPage, 'İtiraz var').last()).toBeVisible();
+  await expectOrderStatus(buyerPage, 'İtiraz var');
   await callControl(`/orders/${order.id}/advance-time`, { days: 30 });
   expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'disputed',

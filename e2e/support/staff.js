@@ -1,3 +1,4 @@
+const { formatOrderNumber } = require('../../src/utils/text');
 const { expect, openTab } = require('./fixtures');
 const { callControl } = require('./server');
 
@@ -25,10 +26,7 @@ const expandItem = async (page, title) => {
 
 const expandDispute = async (page, order) => {
   await openTab(page, /^İtirazlar/);
-  await expandItem(
-    page,
-    `Sipariş ${String(order.number).replace(/^\d{3}/, '$& ')}`,
-  );
+  await expandItem(page, `Sipariş ${formatOrderNumber(order.number)}`);
 };
 
 /** In the open sheet, picks the reason template `templateLabel` and confirms. */

@@ -50,14 +50,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_created_at_id"), "members", ["created_at", "id"], unique=False)
     op.create_index(
-        "ix_members_email_trigrams",
-        "members",
-        ["email"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"email": "gin_trgm_ops"},
-    )
-    op.create_index(
         "ix_members_not_approved",
         "members",
         ["status"],
@@ -1526,12 +1518,6 @@ def downgrade() -> None:
     op.drop_index("ix_members_staff", table_name="members", postgresql_where="role = 'staff'")
     op.drop_index(
         "ix_members_not_approved", table_name="members", postgresql_where="status <> 'approved'"
-    )
-    op.drop_index(
-        "ix_members_email_trigrams",
-        table_name="members",
-        postgresql_using="gin",
-        postgresql_ops={"email": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_members_created_at_id"), table_name="members")
     op.drop_table("members")

@@ -34,12 +34,6 @@ class Member(UuidModel):
     __table_args__ = (
         Index(None, "created_at", "id"),
         Index("ix_members_not_approved", "status", postgresql_where="status <> 'approved'"),
-        Index(
-            "ix_members_email_trigrams",
-            "email",
-            postgresql_using="gin",
-            postgresql_ops={"email": "gin_trgm_ops"},
-        ),
     )
 
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: str(uuid4()))

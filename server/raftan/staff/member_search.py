@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, and_, or_, select, true, union
+from sqlalchemy import ColumnElement, and_, or_, select, true
 
 from raftan.auth.schemas import normalize_email
 from raftan.catalog.search import split_words
@@ -26,11 +26,6 @@ def match_member(text: str) -> ColumnElement[bool]:
     if words := split_words(text):
         conditions.append(and_(*(Pharmacy.search_name.contains(word) for word in words)))
 
-    # A union lets each table use its own indexes; an OR across the join would not.
-    member_ids = union(
-        select(Pharmacy.member_id).where(or_(*conditions)).correlate(None),
-        select(Member.id)
-        .where(Member.email.contains(normalize_email(text), autoescape=True))
-        .correlate(None),
-    )
-    return Member.id.in_(member_ids)
+    # PostgreSQL hashes the subquery once, then reads members in page order until the page is full.
+    member_ids = select(Pharmacy.member_id).where(or_(*conditions)).correlate(None)
+    return Member.id.in_(member_ids) | Member.email.contains(normalize_email(text), autoescape=True)

@@ -14,10 +14,11 @@ import Typography from '../../../../components/view/Typography';
 import useFormatters from '../../../../hooks/useFormatters';
 import useValidatedForm from '../../../../hooks/useValidatedForm';
 import { normalizeGtin } from '../../../../utils/gtin';
-
-const MAX_NAME_LENGTH = 160;
-const PRODUCT_FORMS = ['box', 'bottle', 'tube', 'pump', 'jar', 'dropper'];
-const VAT_PERCENTS = [1, 10, 20];
+import {
+  MAX_PRODUCT_NAME_LENGTH,
+  PRODUCT_FORMS,
+  VAT_PERCENTS,
+} from '../../../../utils/products';
 
 const createSchema = t =>
   z.object({
@@ -109,7 +110,7 @@ const NewProductSheet = ({ searchText, onSelect, onClose }) => {
         name="name"
         label={t('listings.newProduct.fields.name')}
         hint={t('listings.newProduct.nameHint')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_PRODUCT_NAME_LENGTH}
         autoCapitalize="words"
         enterKeyHint="done"
       />

@@ -28,10 +28,10 @@ const DisputeQueue = () => {
   const renderSummary = ({ order, reason, ...dispute }, isExpanded) => (
     <ItemSummary
       leading={<IconTile name={REASON_ICONS[reason]} tone="error" size={40} />}
-      title={t('staff.disputes.order', {
+      title={t('orders.title', {
         number: formatOrderNumber(order.number),
       })}
-      subtitle={`${t(`staff.disputes.reasons.${reason}`)} · ${formatKurus(dispute.claim_kurus)}`}
+      subtitle={`${t(`orders.disputeReason.${reason}`)} · ${formatKurus(dispute.claim_kurus)}`}
       trailing={<WaitingTimeChip since={dispute.created_at} />}
       isExpanded={isExpanded}
     />

@@ -50,7 +50,7 @@ const DisputeReview = ({ dispute }) => {
           />
           <LabeledValue
             label={t('staff.disputes.carrierStatus')}
-            value={t(`staff.disputes.shipment.${shipment.status}`)}
+            value={t(`orders.shipmentStatus.${shipment.status}`)}
           />
         </Row>
       )}

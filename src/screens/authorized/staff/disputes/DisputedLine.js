@@ -18,7 +18,7 @@ const DisputedLine = ({ line, claimedQty }) => {
       <Column fill gap="xs" align="flex-start">
         <Typography variant="bodyStrong">{line.product_name}</Typography>
         <Typography variant="caption" color="foregroundMuted">
-          {t('staff.disputes.line', {
+          {t('orders.line.details', {
             qty: formatInteger(line.qty),
             price: formatKurus(line.unit_price_kurus),
             batch: line.batch,

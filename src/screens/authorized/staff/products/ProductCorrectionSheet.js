@@ -7,11 +7,12 @@ import { PRODUCT_CATEGORIES } from '../../../../components/icons/PackageIllustra
 import ConfirmationSheet from '../../../../components/modals/ConfirmationSheet';
 import Row from '../../../../components/view/Row';
 import useValidatedForm from '../../../../hooks/useValidatedForm';
+import {
+  MAX_PRODUCT_NAME_LENGTH,
+  PRODUCT_FORMS,
+  VAT_PERCENTS,
+} from '../../../../utils/products';
 import useProductFields from './useProductFields';
-
-const MAX_NAME_LENGTH = 160;
-const FORMS = [null, 'bottle', 'box', 'tube', 'pump', 'jar', 'dropper'];
-const VAT_PERCENTS = [1, 10, 20];
 
 const createSchema = t =>
   z.object({
@@ -60,12 +61,15 @@ const ProductCorrectionSheet = ({ review: { version, product }, onClose }) => {
         control={form.control}
         name="name"
         label={fields.name.label}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_PRODUCT_NAME_LENGTH}
         enterKeyHint="done"
       />
       <SelectField {...getSelectProps('category', PRODUCT_CATEGORIES)} />
       <Row gap="md" align="flex-start">
-        <SelectField fill {...getSelectProps('form', FORMS)} />
+        <SelectField
+          fill
+          {...getSelectProps('form', [null, ...PRODUCT_FORMS])}
+        />
         <SelectField fill {...getSelectProps('vat_percent', VAT_PERCENTS)} />
       </Row>
     </ConfirmationSheet>

@@ -13,7 +13,10 @@ const useProductFields = () => {
     },
     form: {
       label: t('staff.products.form'),
-      formatValue: form => t(`staff.products.forms.${form ?? 'none'}`),
+      formatValue: form =>
+        form === null
+          ? t('staff.products.noForm')
+          : t(`listings.newProduct.forms.${form}`),
     },
     vat_percent: { label: t('staff.products.vat'), formatValue: formatPercent },
   };

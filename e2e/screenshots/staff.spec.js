@@ -1,0 +1,156 @@
+const {
+  expect,
+  findText,
+  openTab,
+  pressButton,
+  test,
+} = require('../support/fixtures');
+const {
+  saveLoadedScreenshots,
+  saveQueryStateScreenshots,
+  saveScreenshot,
+} = require('../support/screenshots');
+const { callControl } = require('../support/server');
+const { expandItem, openConsole } = require('../support/staff');
+
+const LONG_PRODUCT_NAME =
+  'Dermalis Hassas ve Çok Kuru Ciltler İçin Parfümsüz Seramid ve Hyalüronik Asit İçeren Yoğun Onarıcı Yüz, El ve Vücut Bakım Kremi Ekonomik Aile Boyu Paket 1000 ml';
+
+// [tab, list route, screenshot name]
+const QUEUES = [
+  [/^(Başvurular|Applications)/, 'applications', 'staff-applications'],
+  [/^(İtirazlar|Disputes)/, 'disputes', 'staff-disputes'],
+  [/^IBAN/, 'iban-changes', 'staff-iban'],
+  [/^(Ürünler|Products)/, 'pending-products', 'staff-products'],
+  [/^(Ödemeler|Transfers)/, 'failed-transfers', 'staff-transfers'],
+];
+
+const saveSheetScreenshots = async (page, buttonName, name) => {
+  await pressButton(page, buttonName);
+  await saveLoadedScreenshots(page, name);
+  await pressButton(page, 'Vazgeç');
+};
+
+const waitUntilActivated = page =>
+  expect(page.getByRole('button', { disabled: true })).toHaveCount(0);
+
+const openMember = async (page, searchText, name) => {
+  await page.getByRole('searchbox').fill(searchText);
+  await pressButton(page, name);
+};
+
+test('the queues in every state', async ({ openApp }) => {
+  const page = await openConsole(openApp);
+  for (const [tab, listName, name] of QUEUES) {
+    await saveQueryStateScreenshots(
+      page,
+      name,
+      new RegExp(`^/staff/${listName}$`),
+      async () => {
+        await page.reload();
+        await openTab(page, tab);
+      },
+    );
+    await waitUntilActivated(page);
+    await saveLoadedScreenshots(page, name);
+  }
+});
+
+test('the empty queues', async ({ openApp }) => {
+  const page = await openConsole(openApp);
+  await page.route(
+    url => url.pathname.startsWith('/staff/'),
+    route => route.fulfill({ json: { items: [], next_cursor: null } }),
+  );
+  await page.reload();
+  for (const [tab, , name] of QUEUES) {
+    await openTab(page, tab);
+    await expect(findText(page, 'Yenisi geldiğinde')).toBeVisible();
+    await saveScreenshot(page, `${name}-empty`);
+  }
+});
+
+test('flags and decision sheets', async ({ openApp }) => {
+  const page = await openConsole(openApp);
+  await expandItem(page, 'Güneş Eczanesi');
+  await pressButton(page, 'Reddet');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Reddet' })
+    .click();
+  await expect(findText(page, 'Bir gerekçe seçin')).toBeVisible();
+  await saveScreenshot(page, 'staff-reject-invalid');
+  await page.getByRole('radio', { name: 'Belge okunmuyor' }).click();
+  await saveLoadedScreenshots(page, 'staff-reject');
+  await pressButton(page, 'Vazgeç');
+  await saveScreenshot(page, 'staff-application-flagged');
+  await page.getByRole('searchbox').fill('bulunmayan');
+  await expect(findText(page, 'Eşleşen kayıt yok')).toBeVisible();
+  await saveScreenshot(page, 'staff-applications-no-matches');
+
+  await openTab(page, /^İtirazlar/);
+  await pressButton(page, 'Kısmi iade');
+  await pressButton(page, 'Vazgeç');
+  await saveScreenshot(page, 'staff-dispute-actions');
+  await saveSheetScreenshots(page, 'Kısmi iade', 'staff-partial-refund');
+  await saveSheetScreenshots(page, 'Tam iade', 'staff-refund');
+  await saveSheetScreenshots(page, 'Satıcıya öde', 'staff-release');
+
+  await openTab(page, /^Destek/);
+  await saveLoadedScreenshots(page, 'staff-support');
+
+  await openTab(page, /^Ürünler/);
+  await saveSheetScreenshots(page, 'Bilgileri düzelt', 'staff-correct-product');
+  await saveSheetScreenshots(page, 'Kısıtla', 'staff-restrict-product');
+});
+
+test('look-up', async ({ openApp }) => {
+  await callControl('/offers', {
+    product__name: LONG_PRODUCT_NAME,
+    product__category: 'skin_care',
+    status: 'draft',
+  });
+  const page = await openConsole(openApp);
+  await saveQueryStateScreenshots(
+    page,
+    'staff-lookup',
+    /^\/staff\/members$/,
+    () => pressButton(page, 'Üye veya ürün ara'),
+  );
+  await saveQueryStateScreenshots(
+    page,
+    'staff-member',
+    /^\/staff\/members\/[^/]+$/,
+    () => openMember(page, 'kordon', 'Kordon Eczanesi'),
+  );
+  await saveSheetScreenshots(page, 'Askıya al', 'staff-suspend');
+  await pressButton(page, 'Geri');
+  await openMember(page, 'meric', 'Meriç Eczanesi');
+  await saveLoadedScreenshots(page, 'staff-member-suspended');
+  await findText(page, 'Başvuru onaylandı').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'staff-member-history');
+  await saveSheetScreenshots(page, 'Üyeliği aç', 'staff-reinstate');
+  await pressButton(page, 'Geri');
+
+  await page.getByRole('searchbox').fill('');
+  await page.getByRole('tab', { name: 'Ürünler', exact: true }).click();
+  await expect(findText(page, 'Bir ürün arayın')).toBeVisible();
+  await saveScreenshot(page, 'staff-product-lookup-empty');
+  await page.getByRole('searchbox').fill('dermalis krem');
+  await expandItem(page, LONG_PRODUCT_NAME);
+  await saveLoadedScreenshots(page, 'staff-product-lookup');
+});
+
+test('the console in English', async ({ openApp }) => {
+  const page = await openConsole(openApp, { language: 'en' });
+  for (const [tab, , name] of QUEUES) {
+    await openTab(page, tab);
+    await expect(page.getByRole('heading')).toHaveCount(2);
+    await waitUntilActivated(page);
+    await saveScreenshot(page, `${name}-en`);
+  }
+  await pressButton(page, 'Find a member or product');
+  await openMember(page, 'meric', 'Meriç Eczanesi');
+  await expect(findText(page, 'Application approved')).toBeVisible();
+  await saveScreenshot(page, 'staff-member-en');
+});
