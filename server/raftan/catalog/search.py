@@ -2,19 +2,17 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Integer, bindparam, case, cast, func, literal, select
+from sqlalchemy import ColumnElement, Text, bindparam, case, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from raftan.catalog.gtin import normalize_gtin
 from raftan.catalog.spelling import correct_words
 from raftan.database import session
-from raftan.models.catalog import Product, ProductReviewStatus
+from raftan.models.catalog import Product, ProductCategory, ProductReviewStatus
 
 MAX_SEARCH_TEXT_LENGTH = 200
-# A text that matches more products than this is broad, and its matches are not ranked.
-MAX_NARROW_PRODUCT_COUNT = 1000
-
-EQUAL_RANK = cast(literal(0), Integer)
+# Under a much lower limit the planner scans the table, expecting an early match.
+DEFAULT_MAX_COUNT = 1000
 
 
 def build_tsquery_condition(tsquery: str | ColumnElement[str]) -> ColumnElement[bool]:
@@ -37,35 +35,38 @@ class NameQuery:
     def build_condition(self) -> ColumnElement[bool]:
         return build_tsquery_condition(self.format_tsquery())
 
-    def build_rank(self) -> ColumnElement[int]:
-        """Return 0 to 3: whole words come first, then names that start with the first word."""
-        has_whole_words = build_tsquery_condition(self.format_tsquery(suffix=""))
-        starts_with_text = func.starts_with(Product.search_name, self.spellings[0][0])
-        return case((has_whole_words, 0), else_=2) + case((starts_with_text, 0), else_=1)
-
 
 @dataclass(frozen=True)
-class ProductMatch:
-    """The products that a search text matches. Without `name_query`, the text is `gtin`."""
+class NameMatch:
+    # The values that NAME_CONDITION and NAME_RANK need.
+    parameters: dict[str, object]
+    product_count: int
+    is_corrected: bool
 
-    gtin: str | None = None
-    name_query: NameQuery | None = None
-    is_broad: bool = False
-    is_corrected: bool = False
 
-    def build_condition(self) -> ColumnElement[bool]:
-        return self.name_query.build_condition() if self.name_query else Product.gtin == self.gtin
-
-    def build_rank(self) -> ColumnElement[int]:
-        return self.name_query.build_rank() if self.name_query and not self.is_broad else EQUAL_RANK
-
+CATEGORY = cast(bindparam("category", type_=Product.category.type), Product.category.type)
+NAME_CONDITION = build_tsquery_condition(bindparam("prefix_query")) & or_(
+    CATEGORY.is_(None), Product.category == CATEGORY
+)
+HAS_WHOLE_WORDS = build_tsquery_condition(bindparam("word_query"))
+STARTS_WITH_TEXT = func.starts_with(Product.search_name, bindparam("first_word", type_=Text))
+# From 0 to 3: whole words come first, then names that start with the first word.
+NAME_RANK = case((HAS_WHOLE_WORDS, 0), else_=2) + case((STARTS_WITH_TEXT, 0), else_=1)
 
 WORDS_QUERY = select(func.normalize_words(bindparam("text")))
 MATCH_COUNT_QUERY = select(func.count()).select_from(
-    select(Product.id)
-    .where(build_tsquery_condition(bindparam("tsquery")))
-    .limit(MAX_NARROW_PRODUCT_COUNT + 1)
-    .subquery()
+    select(Product.id).where(NAME_CONDITION).limit(bindparam("max_count")).subquery()
+)
+PRODUCTS_QUERY = (
+    select(Product)
+    .where(NAME_CONDITION)
+    .order_by(
+        Product.review_status == ProductReviewStatus.RESTRICTED,
+        NAME_RANK,
+        Product.search_name,
+        Product.id,
+    )
+    .limit(bindparam("limit"))
 )
 
 
@@ -74,37 +75,35 @@ def split_words(text: str) -> list[str]:
     return list(dict.fromkeys(words))
 
 
-def match_names(query: NameQuery, *, is_corrected: bool) -> ProductMatch | None:
-    product_count = session.scalars(MATCH_COUNT_QUERY, {"tsquery": query.format_tsquery()}).one()
-    if product_count == 0:
-        return None
-    is_broad = product_count > MAX_NARROW_PRODUCT_COUNT
-    return ProductMatch(name_query=query, is_broad=is_broad, is_corrected=is_corrected)
+def match_names(
+    text: str, *, category: ProductCategory | None = None, max_count: int = DEFAULT_MAX_COUNT
+) -> NameMatch | None:
+    """Count the products that `text` matches, up to `max_count`. With none, correct its typos."""
 
+    def match_query(query: NameQuery, *, is_corrected: bool) -> NameMatch | None:
+        parameters: dict[str, object] = {
+            "prefix_query": query.format_tsquery(),
+            "word_query": query.format_tsquery(suffix=""),
+            "first_word": query.spellings[0][0],
+            "category": category,
+        }
+        count = session.scalars(MATCH_COUNT_QUERY, {**parameters, "max_count": max_count}).one()
+        return NameMatch(parameters, count, is_corrected) if count else None
 
-def match_products(text: str) -> ProductMatch | None:
-    """Read `text` as a GTIN or as words. Return None if no name matches, even after correction."""
-    if gtin := normalize_gtin(text):
-        return ProductMatch(gtin=gtin)
     words = split_words(text)
     if not words:
         return None
-    if match := match_names(NameQuery([[word] for word in words]), is_corrected=False):
+    if match := match_query(NameQuery([[word] for word in words]), is_corrected=False):
         return match
     spellings = correct_words(words)
-    return match_names(NameQuery(spellings), is_corrected=True) if spellings else None
+    return match_query(NameQuery(spellings), is_corrected=True) if spellings else None
 
 
 def search_products(text: str, limit: int) -> list[Product]:
     """Return the best matches of a GTIN or a name. Restricted products come last."""
-    match = match_products(text)
+    if gtin := normalize_gtin(text):
+        return list(session.scalars(select(Product).where(Product.gtin == gtin)))
+    match = match_names(text)
     if match is None:
         return []
-    is_restricted = Product.review_status == ProductReviewStatus.RESTRICTED
-    statement = (
-        select(Product)
-        .where(match.build_condition())
-        .order_by(is_restricted, match.build_rank(), Product.search_name, Product.id)
-        .limit(limit)
-    )
-    return list(session.scalars(statement))
+    return list(session.scalars(PRODUCTS_QUERY, {**match.parameters, "limit": limit}))

@@ -1,6 +1,5 @@
 """Collects everything that the home screen shows."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
@@ -54,7 +53,7 @@ class PendingAction:
 @dataclass
 class HomeOverview:
     pending_actions: list[PendingAction]
-    recent_offers: Sequence[OfferSummary]
+    recent_offers: list[OfferSummary]
 
 
 def select_action(

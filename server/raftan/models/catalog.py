@@ -43,7 +43,6 @@ class Product(UuidModel):
     __table_args__ = (
         # Every search would scan the pending list that `fastupdate` keeps.
         Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
-        Index(None, "search_name", "id"),
         Index(None, "review_status", "created_at", "id"),
     )
 

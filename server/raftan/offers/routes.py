@@ -24,7 +24,7 @@ blueprint = Blueprint("offers", __name__)
 
 @blueprint.get("/offers")
 @require_approved
-@blueprint.arguments(OfferSearchQuerySchema, location="query")
+@blueprint.arguments(OfferSearchQuerySchema(), location="query")
 @blueprint.response(200, OfferSearchPageSchema)
 def search_offers(offer_search: search.OfferSearch) -> search.OfferSearchPage:
     """Search the offers on the market."""

@@ -7,7 +7,8 @@ from raftan.catalog.search import MAX_SEARCH_TEXT_LENGTH
 from raftan.models.catalog import ProductCategory
 from raftan.models.offers import OfferStatus
 from raftan.offers.listing_terms import MAX_QTY
-from raftan.offers.search import MAX_RESULT_COUNT, OfferSearch, OfferSort
+from raftan.offers.search import OfferSearch
+from raftan.offers.search_queries import MAX_RESULT_COUNT, OfferSort
 from raftan.pagination import PageQuerySchema, PageSchema
 from raftan.schema_fields import Text, create_enum_field
 from raftan.summary_schemas import PharmacySummarySchema, ProductSummarySchema

@@ -1,38 +1,26 @@
-"""Searches active offers. docs/search.md explains the query plans."""
+"""Searches active offers: resolves the text, chooses a query plan and loads one page."""
 
 from dataclasses import dataclass
 from datetime import date
-from enum import StrEnum
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, func, select
-
-from raftan.catalog.search import ProductMatch, match_products
+from raftan.catalog.gtin import normalize_gtin
+from raftan.catalog.search import NameMatch, match_names
 from raftan.database import session
-from raftan.models.catalog import Product, ProductCategory
-from raftan.models.offers import Offer
-from raftan.offers.summaries import IS_ACTIVE, OfferSummary, load_offer_summaries
+from raftan.models.catalog import ProductCategory
+from raftan.offers.search_queries import (
+    MAX_RESULT_COUNT,
+    OfferSort,
+    TextPlan,
+    build_search_queries,
+    select_cheapest_ids,
+)
+from raftan.offers.summaries import OfferSummary, load_offer_summaries
 from raftan.pagination import Page, paginate
 
-MAX_RESULT_COUNT = 500
-
-
-class OfferSort(StrEnum):
-    RELEVANCE = "relevance"
-    PRICE = "price"
-    DISCOUNT = "discount"
-    EXPIRY = "expiry"
-    NEWEST = "newest"
-
-
-# Without a text there is nothing to rank, and relevance is the newest first.
-SORT_COLUMNS = {
-    OfferSort.RELEVANCE: Offer.created_at,
-    OfferSort.PRICE: Offer.best_unit_price_kurus,
-    OfferSort.DISCOUNT: Offer.best_discount_tenths,
-    OfferSort.EXPIRY: Offer.expiry_date,
-    OfferSort.NEWEST: Offer.created_at,
-}
+# Up to this many matching products, reading all of their offers is the cheapest plan.
+MAX_NARROW_PRODUCT_COUNT = 1000
+# Up to this many, the products themselves are sorted, by rank or by their cheapest offer.
+MAX_SORTED_PRODUCT_COUNT = 5000
 
 
 @dataclass(frozen=True)
@@ -50,81 +38,76 @@ class OfferSearch:
 
 @dataclass
 class OfferSearchPage(Page[OfferSummary]):
-    result_count: int | None = 0
+    result_count: int | None = None
     is_count_capped: bool = False
     is_corrected: bool = False
 
 
-def list_filter_conditions(search: OfferSearch) -> list[ColumnElement[bool]]:
-    conditions = [IS_ACTIVE]
-    if search.city:
-        conditions.append(Offer.seller_city == search.city)
-    if search.category:
-        conditions.append(Offer.category == search.category)
-    if search.expiry_after:
-        conditions.append(Offer.expiry_date > search.expiry_after)
-    if search.min_discount_percent:
-        conditions.append(Offer.best_discount_tenths >= search.min_discount_percent * 10)
-    return conditions
+def collect_filters(search: OfferSearch) -> dict[str, object]:
+    """Return the values of the filters that are set, by their key in FILTER_CONDITIONS."""
+    filters = {
+        "gtin": normalize_gtin(search.gtin or search.text or ""),
+        "city": search.city,
+        "category": search.category,
+        "expiry_after": search.expiry_after,
+        "min_discount_tenths": (search.min_discount_percent or 0) * 10,
+    }
+    return {name: value for name, value in filters.items() if value}
 
 
-def restrict_to_products(offer_ids: Select[UUID], match: ProductMatch) -> Select[UUID]:
-    if match.is_broad:
-        return offer_ids.join(Offer.product).where(match.build_condition())
-    # With a join, the planner may walk a sort index in the hope of early matches.
-    product_ids = select(Product.id).where(match.build_condition()).scalar_subquery()
-    return offer_ids.where(Offer.product_id == any_(func.array(product_ids)))
+def match_text(text: str, search: OfferSearch) -> NameMatch | None:
+    """Count only as many products as the choice of plan depends on."""
+    sorts_products = search.sort in (OfferSort.RELEVANCE, OfferSort.PRICE)
+    max_count = MAX_SORTED_PRODUCT_COUNT if sorts_products else MAX_NARROW_PRODUCT_COUNT
+    return match_names(text, category=search.category, max_count=max_count + 1)
 
 
-def paginate_by_relevance(
-    offer_ids: Select[UUID], match: ProductMatch, search: OfferSearch
-) -> Page[UUID]:
-    """Sort the products first, so that only the offers of the first few are read."""
-    product_key = [match.build_rank().label("rank"), Product.search_name, Product.id]
-    products = select(*product_key).where(match.build_condition())
-    # A broad match has one rank, and an index supplies the order of its names.
-    ranked_products = (products if match.is_broad else products.order_by(*product_key)).subquery()
-    return paginate(
-        offer_ids.join(ranked_products, Offer.product_id == ranked_products.c.id),
-        [*ranked_products.c, Offer.best_unit_price_kurus, Offer.id],
+def choose_text_plan(match: NameMatch | None) -> TextPlan:
+    if match is None:
+        return TextPlan.NO_TEXT
+    return TextPlan.BY_PRODUCT if match.product_count <= MAX_NARROW_PRODUCT_COUNT else TextPlan.JOIN
+
+
+def load_page(
+    search: OfferSearch, filters: dict[str, object], match: NameMatch | None
+) -> OfferSearchPage:
+    can_sort_products = match is not None and match.product_count <= MAX_SORTED_PRODUCT_COUNT
+    sort = search.sort
+    if sort is OfferSort.RELEVANCE and not can_sort_products:
+        sort = OfferSort.PRICE if "gtin" in filters else OfferSort.NEWEST
+    plan = choose_text_plan(match)
+    queries = build_search_queries(tuple(filters), plan, sort)
+    offer_ids = queries.offer_ids
+    # Price follows the kind of product, so a walk of the price index can pass most other offers.
+    if sort is OfferSort.PRICE and plan is TextPlan.JOIN and can_sort_products and not search.city:
+        offer_ids = select_cheapest_ids(tuple(filters), search.cursor, search.limit)
+
+    parameters = filters | (match.parameters if match else {})
+    id_page = paginate(
+        offer_ids.params(parameters),
+        queries.sort_key,
         search.cursor,
         search.limit,
+        descending=queries.is_descending,
     )
-
-
-def count_results(offer_ids: Select[UUID]) -> int:
-    """Count up to one more than MAX_RESULT_COUNT."""
-    capped_ids = offer_ids.limit(MAX_RESULT_COUNT + 1).subquery()
-    return session.scalars(select(func.count()).select_from(capped_ids)).one()
-
-
-def search_offers(search: OfferSearch) -> OfferSearchPage:
-    text = search.gtin or search.text
-    match = match_products(text) if text else None
-    if text and match is None:
-        return OfferSearchPage([], None)
-
-    filtered_ids = select(Offer.id).where(*list_filter_conditions(search))
-    matching_ids = restrict_to_products(filtered_ids, match) if match else filtered_ids
-    if match and search.sort is OfferSort.RELEVANCE:
-        id_page = paginate_by_relevance(filtered_ids, match, search)
-    else:
-        id_page = paginate(
-            matching_ids,
-            [SORT_COLUMNS[search.sort], Offer.id],
-            search.cursor,
-            search.limit,
-            descending=search.sort is not OfferSort.PRICE,
-        )
-
     page = OfferSearchPage(
         load_offer_summaries(id_page.items),
         id_page.next_cursor,
-        result_count=None,
         is_corrected=match is not None and match.is_corrected,
     )
     if search.cursor is None:
-        result_count = count_results(matching_ids) if page.next_cursor else len(page.items)
+        result_count = len(page.items)
+        if page.next_cursor:
+            result_count = session.scalars(queries.result_count, parameters).one()
         page.result_count = min(result_count, MAX_RESULT_COUNT)
         page.is_count_capped = result_count > MAX_RESULT_COUNT
     return page
+
+
+def search_offers(search: OfferSearch) -> OfferSearchPage:
+    filters = collect_filters(search)
+    if not search.text or "gtin" in filters:
+        return load_page(search, filters, None)
+    if match := match_text(search.text, search):
+        return load_page(search, filters, match)
+    return OfferSearchPage([], None, result_count=0)

@@ -1,17 +1,16 @@
-"""Loads the rows of offer lists as plain tuples, which cost a fraction of ORM instances."""
+"""Loads the rows of offer lists as dictionaries, which cost a fraction of ORM instances."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Select, Uuid, any_, bindparam, literal_column, select
+from sqlalchemy import ARRAY, Result, Select, Uuid, any_, bindparam, literal_column, select
 from sqlalchemy.orm import Bundle
 
 from raftan.database import session
 from raftan.models.catalog import Product
 from raftan.models.offers import Offer
 
-OfferSummary = Row[*tuple[Any, ...]]
+OfferSummary = dict[str, Any]
 
 # A literal, because the planner cannot match a parameter to the predicate of a partial index.
 ACTIVE_STATUS = literal_column("'active'", Offer.status.type)
@@ -38,11 +37,16 @@ NEWEST_SUMMARIES_QUERY = (
 )
 
 
+def create_summaries(rows: Result[*tuple[Any, ...]]) -> list[OfferSummary]:
+    return [{**row._asdict(), "product": row.product._asdict()} for row in rows]
+
+
 def load_offer_summaries(offer_ids: list[UUID]) -> list[OfferSummary]:
     """Return the summaries in the order of `offer_ids`."""
-    summaries = {row.id: row for row in session.execute(SUMMARIES_QUERY, {"ids": offer_ids})}
-    return [summaries[offer_id] for offer_id in offer_ids]
+    summaries = create_summaries(session.execute(SUMMARIES_QUERY, {"ids": offer_ids}))
+    summaries_by_id = {summary["id"]: summary for summary in summaries}
+    return [summaries_by_id[offer_id] for offer_id in offer_ids]
 
 
-def list_newest_offers(limit: int) -> Sequence[OfferSummary]:
-    return session.execute(NEWEST_SUMMARIES_QUERY, {"limit": limit}).all()
+def list_newest_offers(limit: int) -> list[OfferSummary]:
+    return create_summaries(session.execute(NEWEST_SUMMARIES_QUERY, {"limit": limit}))

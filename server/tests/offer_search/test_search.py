@@ -3,7 +3,6 @@ from datetime import date
 import pytest
 
 from dev.factories import OfferFactory, PharmacyFactory, ProductFactory
-from raftan.catalog import search as product_search
 from raftan.models.offers import OfferStatus
 from raftan.offers import search as offer_search
 from tests.support.database import record_queries
@@ -16,10 +15,12 @@ def search_offers(buyer_client):
     return lambda **query: buyer_client.get("/offers", query_string=query).json
 
 
-@pytest.fixture(params=["narrow", "broad"])
+@pytest.fixture(params=["narrow", "medium", "broad"])
 def each_query_plan(request, monkeypatch):
+    if request.param != "narrow":
+        monkeypatch.setattr(offer_search, "MAX_NARROW_PRODUCT_COUNT", 0)
     if request.param == "broad":
-        monkeypatch.setattr(product_search, "MAX_NARROW_PRODUCT_COUNT", 0)
+        monkeypatch.setattr(offer_search, "MAX_SORTED_PRODUCT_COUNT", 0)
 
 
 def list_ids(page):
@@ -133,6 +134,27 @@ def test_paging_returns_each_of_equal_offers_once(search_offers, sort):
     last_page = search_offers(q="vitanova", sort=sort, limit=4, cursor=first_page["next_cursor"])
 
     assert sorted(list_ids(first_page) + list_ids(last_page)) == sorted(format_ids(*offers))
+
+
+@pytest.mark.usefixtures("each_query_plan")
+def test_price_order_holds_across_products_and_pages(search_offers):
+    products = ProductFactory.create_batch(4)
+    prices = [1000, 2000, 3000, 4000, 5000, 6000, 7000, 8000]
+    for index, price in zip([0, 0, 1, 2, 0, 3, 1, 3], prices, strict=True):
+        OfferFactory(product=products[index], tiers=[(1, price)])
+
+    pages = [search_offers(q="vitanova", sort="price", limit=1)]
+    while cursor := pages[-1]["next_cursor"]:
+        pages.append(search_offers(q="vitanova", sort="price", limit=1, cursor=cursor))
+
+    assert [page["items"][0]["best_unit_price_kurus"] for page in pages] == prices
+
+
+def test_text_and_category_combine(search_offers):
+    offer = OfferFactory(product__name="Pişik Kremi", product__category="mother_and_baby")
+    OfferFactory(product__name="Güneş Kremi", product__category="skin_care")
+
+    assert list_ids(search_offers(q="krem", category="mother_and_baby")) == format_ids(offer)
 
 
 def test_result_count_includes_later_pages(search_offers):

@@ -1,0 +1,125 @@
+"""The statements of the offer search. docs/search.md explains each plan."""
+
+from dataclasses import dataclass
+from enum import Enum, StrEnum, auto
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, SQLColumnExpression, any_, bindparam, func, select, true, tuple_
+
+from raftan.catalog.search import CATEGORY, NAME_CONDITION, NAME_RANK
+from raftan.models.catalog import Product
+from raftan.models.offers import Offer
+from raftan.offers.summaries import IS_ACTIVE
+from raftan.pagination import parse_cursor
+
+MAX_RESULT_COUNT = 500
+
+
+class OfferSort(StrEnum):
+    RELEVANCE = "relevance"
+    PRICE = "price"
+    DISCOUNT = "discount"
+    EXPIRY = "expiry"
+    NEWEST = "newest"
+
+
+class TextPlan(Enum):
+    """How the offers of the products that a text matches are reached."""
+
+    NO_TEXT = auto()
+    # Read the offers of every matching product, and sort them.
+    BY_PRODUCT = auto()
+    # Leave the order to the planner, which usually walks the index of the sort order.
+    JOIN = auto()
+
+
+@dataclass(frozen=True)
+class SearchQueries:
+    offer_ids: Select[UUID]
+    sort_key: list[SQLColumnExpression[Any]]
+    is_descending: bool
+    result_count: Select[int]
+
+
+# By the name of the parameter that each condition binds.
+FILTER_CONDITIONS = {
+    "gtin": Offer.product_id
+    == select(Product.id).where(Product.gtin == bindparam("gtin")).scalar_subquery(),
+    "city": Offer.seller_city == bindparam("city"),
+    "category": Offer.category == CATEGORY,
+    "expiry_after": Offer.expiry_date > bindparam("expiry_after"),
+    "min_discount_tenths": Offer.best_discount_tenths >= bindparam("min_discount_tenths"),
+}
+
+SORT_COLUMNS = {
+    OfferSort.PRICE: Offer.best_unit_price_kurus,
+    OfferSort.DISCOUNT: Offer.best_discount_tenths,
+    OfferSort.EXPIRY: Offer.expiry_date,
+    OfferSort.NEWEST: Offer.created_at,
+}
+
+PRICE_KEY = (Offer.best_unit_price_kurus, Offer.id)
+
+
+def select_filtered_ids(filter_names: tuple[str, ...]) -> Select[UUID]:
+    return select(Offer.id).where(IS_ACTIVE, *(FILTER_CONDITIONS[name] for name in filter_names))
+
+
+def restrict_to_products(offer_ids: Select[UUID], product_ids: Select[UUID]) -> Select[UUID]:
+    """An array makes the planner use the product index, where a join might not."""
+    return offer_ids.where(Offer.product_id == any_(func.array(product_ids.scalar_subquery())))
+
+
+@cache
+def build_search_queries(
+    filter_names: tuple[str, ...], plan: TextPlan, sort: OfferSort
+) -> SearchQueries:
+    """Building a statement takes longer than running it, so each combination is built once."""
+    filtered_ids = matching_ids = select_filtered_ids(filter_names)
+    if plan is TextPlan.BY_PRODUCT:
+        matching_ids = restrict_to_products(filtered_ids, select(Product.id).where(NAME_CONDITION))
+    elif plan is TextPlan.JOIN:
+        matching_ids = filtered_ids.join(Offer.product).where(NAME_CONDITION)
+    capped_ids = matching_ids.limit(MAX_RESULT_COUNT + 1).subquery()
+    result_count = select(func.count()).select_from(capped_ids)
+
+    if sort is not OfferSort.RELEVANCE:
+        sort_key = [SORT_COLUMNS[sort], Offer.id]
+        return SearchQueries(matching_ids, [*sort_key], sort is not OfferSort.PRICE, result_count)
+
+    # With the products sorted first, only the offers of the first few are read.
+    product_key = [NAME_RANK.label("rank"), Product.search_name, Product.id]
+    products = select(*product_key).where(NAME_CONDITION).order_by(*product_key).subquery()
+    ranked_ids = filtered_ids.join(products, Offer.product_id == products.c.id)
+    return SearchQueries(ranked_ids, [*products.c, *PRICE_KEY], False, result_count)
+
+
+def select_cheapest_ids(
+    filter_names: tuple[str, ...], cursor: str | None, limit: int
+) -> Select[UUID]:
+    """Select the offers of the products that can appear on the next page of the price order.
+
+    The n cheapest offers belong to the n products with the cheapest first offers.
+    """
+    filtered_ids = select_filtered_ids(filter_names)
+    remaining_offers = filtered_ids.with_only_columns(*PRICE_KEY)
+    if cursor is not None:
+        key = tuple_(*PRICE_KEY)
+        remaining_offers = remaining_offers.where(key > parse_cursor(key, cursor))
+    first_offer = (
+        remaining_offers.where(Offer.product_id == Product.id)
+        .order_by(*PRICE_KEY)
+        .limit(1)
+        .correlate(Product)
+        .lateral()
+    )
+    product_ids = (
+        select(Product.id)
+        .join(first_offer, true())
+        .where(NAME_CONDITION)
+        .order_by(*first_offer.c)
+        .limit(limit + 1)
+    )
+    return restrict_to_products(filtered_ids, product_ids)
