@@ -14,6 +14,9 @@ from raftan.settings import Settings
 
 Entity = TypeVar("Entity")
 
+# Compiling a plan, or starting a parallel worker, takes longer than any of our queries.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"
+
 logger = logging.getLogger(__name__)
 
 session_factory = sessionmaker(expire_on_commit=False)
@@ -23,7 +26,7 @@ session = scoped_session(session_factory, scopefunc=lambda: id(app_ctx._get_curr
 def create_database_engine(database_url: str, **options: object) -> Engine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
     return create_engine(
-        url, hide_parameters=True, connect_args={"options": "-c timezone=UTC"}, **options
+        url, hide_parameters=True, connect_args={"options": CONNECTION_OPTIONS}, **options
     )
 
 

@@ -308,9 +308,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_products_search_name_id"), "products", ["search_name", "id"], unique=False
-    )
-    op.create_index(
         op.f("ix_products_search_vector"),
         "products",
         ["search_vector"],
@@ -1466,7 +1463,6 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
     )
-    op.drop_index(op.f("ix_products_search_name_id"), table_name="products")
     op.drop_index(op.f("ix_products_review_status_created_at_id"), table_name="products")
     op.drop_table("products")
     op.drop_index(

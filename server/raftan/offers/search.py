@@ -20,7 +20,7 @@ from raftan.pagination import Page, paginate
 # Up to this many matching products, reading all of their offers is the cheapest plan.
 MAX_NARROW_PRODUCT_COUNT = 1000
 # Up to this many, the products themselves are sorted, by rank or by their cheapest offer.
-MAX_SORTED_PRODUCT_COUNT = 5000
+MAX_SORTED_PRODUCT_COUNT = 3000
 
 
 @dataclass(frozen=True)
