@@ -14,8 +14,8 @@ REFUSAL_REASONS = {
 PAGE_TEXT = {
     "provider": LocalizedText(tr="Örnek Ödeme", en="Example Pay"),
     "banner": LocalizedText(
-        tr="Test sayfası. Kart bilgisi istenmez, para çekilmez.",
-        en="Test page. It takes no card details and no money.",
+        tr="Test sayfası: gerçek para çekilmez.",
+        en="Test page: no real money is charged.",
     ),
     "amount": LocalizedText(tr="Raftan'a ödenecek", en="To pay Raftan"),
     "card": LocalizedText(tr="TEST KARTI", en="TEST CARD"),

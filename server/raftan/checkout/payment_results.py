@@ -75,6 +75,8 @@ def sync_attempt(attempt: PaymentAttempt) -> None:
     """
     if attempt.status is PaymentAttemptStatus.SUCCEEDED:
         return
+    # Returns the connection to the pool, which a slow provider would otherwise exhaust.
+    session.commit()
     payment = get_gateways().payment.get_payment(attempt.id)
     status = get_next_status(attempt, payment)
     if status is attempt.status:

@@ -4,6 +4,7 @@ import pytest
 
 from dev.factories import OfferFactory
 from raftan.checkout.tasks import expire_reservations, sync_unresolved_attempts
+from raftan.database import session
 from raftan.models.checkout import PaymentAttempt
 from raftan.models.notifications import Notification
 from raftan.models.orders import Order
@@ -100,6 +101,19 @@ def test_wrong_amount_is_refunded_and_does_not_pay(checkout, fake_store, amount_
 
     assert list_order_statuses() == ["awaiting_payment"]
     assert list_refunded_amounts(fake_store) == [amount_kurus]
+
+
+def test_provider_is_asked_outside_a_transaction(client, checkout, gateways, monkeypatch):
+    transaction_states = []
+    monkeypatch.setattr(
+        gateways.payment,
+        "get_payment",
+        lambda _: transaction_states.append(session().in_transaction()),
+    )
+
+    poll_checkout(client, checkout)
+
+    assert transaction_states == [False]
 
 
 def test_refusal_shows_the_reason(client, refused_checkout):

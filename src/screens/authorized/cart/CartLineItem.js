@@ -97,7 +97,7 @@ const CartLineItem = ({ line }) => {
             )}
           </Row>
           {isAvailable && (
-            <Row justify="space-between" wrap>
+            <Row wrap>
               {isEditable ? (
                 <QuantityStepper
                   value={qty}
@@ -112,7 +112,7 @@ const CartLineItem = ({ line }) => {
                   label={t('cart.reservedQty', { qty: formatInteger(qty) })}
                 />
               )}
-              <Typography variant="heading">
+              <Typography variant="heading" align="right" style={styles.total}>
                 {formatKurus(qty * unitPriceKurus)}
               </Typography>
             </Row>
@@ -134,6 +134,7 @@ const CartLineItem = ({ line }) => {
 
 const styles = StyleSheet.create({
   title: { flex: 1, minHeight: MIN_TOUCH_SIZE, gap: 2 },
+  total: { flexGrow: 1 },
   remove: { marginTop: -spacing.sm, marginRight: -spacing.md },
 });
 
