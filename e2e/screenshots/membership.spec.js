@@ -13,6 +13,18 @@ const saveScreenshotAt = async (page, text, name) => {
   await saveScreenshot(page, name);
 };
 
+const drawSpecimenLicense = async context => {
+  const page = await context.newPage();
+  await page.setViewportSize({ width: 595, height: 842 });
+  await page.setContent(
+    '<body style="border: 6px double; margin: 32px; padding: 240px 0; text-align: center">' +
+      '<h1>Eczane Ruhsatnamesi</h1><h2>Moda Eczanesi</h2><p>Örnektir, geçerli değildir.</p>',
+  );
+  const buffer = await page.screenshot({ type: 'jpeg' });
+  await page.close();
+  return buffer;
+};
+
 test('application form', async ({ openApp }) => {
   const page = await openApp((await callControl('/members')).email);
   await expect(findText(page, 'Raftan yalnızca eczacılara açık')).toBeVisible();
@@ -26,7 +38,7 @@ test('application form', async ({ openApp }) => {
   await saveScreenshot(page, 'application-provinces');
   await pressButton(page, 'Kapat');
 
-  const buffer = await page.screenshot({ type: 'jpeg' });
+  const buffer = await drawSpecimenLicense(page.context());
   const file = { name: 'Eczane ruhsatı.jpg', mimeType: 'image/jpeg', buffer };
   await page.route('**/uploads', async route => {
     await saveScreenshot(page, 'application-uploading');

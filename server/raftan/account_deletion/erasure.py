@@ -21,6 +21,7 @@ from raftan.models.notifications import DeviceToken, Notification
 from raftan.models.offers import Offer, OfferStatus
 from raftan.models.orders import Order
 from raftan.models.ratings import Rating
+from raftan.models.staff import StaffDecision
 from raftan.models.support import SupportThread
 from raftan.models.uploads import Upload
 from raftan.offers.stock import lock_matching_offers
@@ -52,6 +53,7 @@ def delete_account(member: Member) -> None:
             raise ApiError(DELETION_BLOCKED)
         erase_pharmacy(member.pharmacy)
 
+    delete_staff_notifications(member)
     delete_owned_rows(MEMBER_OWNER_COLUMNS, member.id)
     delete_uploads(Upload.owner_id == member.id)
     delete_auth_sessions(AuthSession.member_id == member.id)
@@ -78,6 +80,7 @@ def withdraw_from_market(pharmacy: Pharmacy) -> None:
 def erase_pharmacy(pharmacy: Pharmacy) -> None:
     """Keep the name and tax number only if an order needs them as a financial record."""
     erase_order_details(pharmacy)
+    erase_decision_labels(pharmacy)
     delete_owned_rows(PHARMACY_OWNER_COLUMNS, pharmacy.id)
     is_party = (Order.buyer_pharmacy_id == pharmacy.id) | (Order.seller_pharmacy_id == pharmacy.id)
     if not session.scalar(select(select(Order).where(is_party).exists())):
@@ -105,6 +108,28 @@ def erase_order_details(pharmacy: Pharmacy) -> None:
     ]
     for statement in statements:
         session.execute(statement, execution_options={"synchronize_session": False})
+
+
+def erase_decision_labels(pharmacy: Pharmacy) -> None:
+    """Erase the phone numbers and IBANs that the audit record of staff decisions quotes."""
+    subject_ids = [pharmacy.id, *(change.id for change in pharmacy.iban_changes)]
+    session.execute(
+        update(StaffDecision)
+        .where(
+            StaffDecision.member_id == pharmacy.member_id, StaffDecision.subject_id.in_(subject_ids)
+        )
+        .values(subject_label=None)
+    )
+
+
+def delete_staff_notifications(member: Member) -> None:
+    """Delete the unread notifications that would open one of the member's deleted threads."""
+    thread_ids = select(SupportThread.id).filter_by(member_id=member.id)
+    session.execute(
+        delete(Notification).where(
+            Notification.target_id.in_(thread_ids), Notification.read_at.is_(None)
+        )
+    )
 
 
 def delete_owned_rows(

@@ -16,6 +16,7 @@ const ToggleRow = ({ label, description, value, onChange, disabled }) => (
         disabled={disabled}
         trackColor={TRACK_COLORS}
         thumbColor={palette.surface}
+        activeThumbColor={palette.surface}
       />
     }
   />

@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
     bottom: spacing.lg,
     alignSelf: 'center',
     paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: palette.outline,
     borderRadius: radius.round,
     backgroundColor: palette.surface,
   },
