@@ -9,6 +9,7 @@ import Column from '../../../components/view/Column';
 import Row from '../../../components/view/Row';
 import Touchable from '../../../components/view/Touchable';
 import Typography from '../../../components/view/Typography';
+import useIsOnline from '../../../hooks/useIsOnline';
 import {
   MIN_TOUCH_SIZE,
   palette,
@@ -33,10 +34,17 @@ const HomeHeader = () => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { pharmacy } = useMember();
+  const isOnline = useIsOnline();
   const dayPeriod = getDayPeriod();
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+    <View
+      style={[
+        styles.header,
+        isOnline && styles.roundedHeader,
+        { paddingTop: insets.top + spacing.md },
+      ]}
+    >
       <Row>
         <Column fill>
           <Typography variant="caption">
@@ -87,9 +95,12 @@ const styles = StyleSheet.create({
   header: {
     gap: spacing.md,
     padding: spacing.lg,
+    backgroundColor: palette.accent,
+  },
+  // Offline, the banner joins the header's lower edge.
+  roundedHeader: {
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
-    backgroundColor: palette.accent,
   },
   profile: {
     width: MIN_TOUCH_SIZE,

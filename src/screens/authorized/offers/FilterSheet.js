@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import SelectField from '../../../components/form/SelectField';
 import BottomSheet from '../../../components/modals/BottomSheet';
 import ActionButton from '../../../components/view/ActionButton';
@@ -8,6 +8,7 @@ import Column from '../../../components/view/Column';
 import FilterChip from '../../../components/view/FilterChip';
 import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
+import { spacing } from '../../../styles/theme';
 import ExpiryCalendarSheet from './ExpiryCalendarSheet';
 import useFilterDefinitions from './useFilterDefinitions';
 
@@ -31,7 +32,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
   const renderChoices = (name, extraChip) => (
     <Column gap="xs" role="radiogroup" aria-label={definitions[name].title}>
       <Typography variant="bodyStrong">{definitions[name].title}</Typography>
-      <Row wrap style={styles.choices}>
+      <View style={styles.choices}>
         {definitions[name].options.map(({ value, label }) => (
           <FilterChip
             key={label}
@@ -42,7 +43,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
           />
         ))}
         {extraChip}
-      </Row>
+      </View>
     </Column>
   );
 
@@ -102,7 +103,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  choices: { rowGap: 0 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
 
 export default FilterSheet;

@@ -35,7 +35,7 @@ const OfferCard = ({ offer, onOpen }) => {
           <Typography variant="heading" numberOfLines={2}>
             {product.name}
           </Typography>
-          <Row wrap style={styles.wrappingRow}>
+          <Row wrap>
             <ExpiryChip expiryDate={offer.expiry_date} />
             <Typography variant="caption" color="foregroundMuted">
               {isOwn ? t('offers.ownOffer') : offer.seller_city}
@@ -46,7 +46,7 @@ const OfferCard = ({ offer, onOpen }) => {
               })}
             </Typography>
           </Row>
-          <Row wrap justify="space-between" style={styles.wrappingRow}>
+          <Row wrap justify="space-between">
             <Row gap="xs" align="baseline" wrap style={styles.prices}>
               <Typography variant="price">
                 {formatKurus(offer.best_unit_price_kurus)}
@@ -64,7 +64,7 @@ const OfferCard = ({ offer, onOpen }) => {
             {isDiscounted && (
               <StatusChip
                 tone="success"
-                label={`${formatDiscount(offer.best_discount_tenths)} · ${offer.best_min_qty}+`}
+                label={`${formatDiscount(offer.best_discount_tenths)} · ${formatInteger(offer.best_min_qty)}+`}
               />
             )}
           </Row>
@@ -75,7 +75,6 @@ const OfferCard = ({ offer, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
-  wrappingRow: { rowGap: 2 },
   prices: { flexShrink: 1 },
   listPrice: { textDecorationLine: 'line-through' },
 });

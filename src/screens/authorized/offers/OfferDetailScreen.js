@@ -114,7 +114,7 @@ const OfferDetailScreen = ({ navigation, route: { params } }) => {
       tone="neutral"
       title={t('offers.detail.removed')}
       actionLabel={t('offers.browse')}
-      onAction={() => navigation.popTo('Search')}
+      onAction={() => navigation.replace('Search')}
     />
   );
 

@@ -13,6 +13,7 @@ import NoSearchResults from './NoSearchResults';
 import OfferCard from './OfferCard';
 import RecentSearches from './RecentSearches';
 import ResultSummary from './ResultSummary';
+import SortSheet from './SortSheet';
 import useRecentSearches from './useRecentSearches';
 
 /** Route parameters, all optional: `query`, `category`, `sort` and `shouldFocus`. */
@@ -23,6 +24,7 @@ const OfferSearchScreen = ({ route: { params: routeParams = {} } }) => {
   const [fieldKey, setFieldKey] = useState(0);
   const [filters, setFilters] = useState({ category: routeParams.category });
   const [sort, setSort] = useState(routeParams.sort ?? 'relevance');
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const { recentSearches, saveSearch, clearSearches } = useRecentSearches();
   const params = useMemo(
     () => ({ q: text || undefined, ...filters, sort }),
@@ -39,6 +41,11 @@ const OfferSearchScreen = ({ route: { params: routeParams = {} } }) => {
   const replaceText = nextText => {
     setText(nextText);
     setFieldKey(fieldKey + 1);
+  };
+
+  const openSortSheet = () => {
+    Keyboard.dismiss();
+    setIsSortSheetOpen(true);
   };
 
   const handleOpenOffer = useCallback(() => {
@@ -74,7 +81,7 @@ const OfferSearchScreen = ({ route: { params: routeParams = {} } }) => {
           page={firstPage}
           isOutdated={query.isPlaceholderData}
           sort={sort}
-          onChangeSort={setSort}
+          onPressSort={openSortSheet}
         />
       )}
     </>
@@ -109,6 +116,13 @@ const OfferSearchScreen = ({ route: { params: routeParams = {} } }) => {
         placeholderShape="productList"
         keyboardDismissMode="on-drag"
       />
+      {isSortSheetOpen && (
+        <SortSheet
+          value={sort}
+          onSelect={setSort}
+          onClose={() => setIsSortSheetOpen(false)}
+        />
+      )}
     </ScreenLayout>
   );
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
@@ -19,40 +19,42 @@ const OfferSellerCard = ({ seller, competingOfferCount, onCompare }) => {
   const navigation = useNavigation();
 
   return (
-    <Card gap="none" style={styles.card}>
-      <Touchable
-        onPress={() =>
-          navigation.navigate('SellerPage', { pharmacyId: seller.id })
-        }
-      >
-        <Row gap="md" style={styles.seller}>
-          <Monogram name={seller.name} />
-          <SellerIdentity seller={seller} />
-          <Icon name="chevron-right" size={22} color="accentForeground" />
-        </Row>
-      </Touchable>
-      {competingOfferCount > 0 && (
-        <>
-          <Divider />
-          <Row>
-            <Column fill>
-              <Typography>
-                {t('offers.comparison.count', { count: competingOfferCount })}
-              </Typography>
-            </Column>
-            <LinkButton
-              label={t('offers.comparison.open')}
-              onPress={onCompare}
-            />
+    <Card padding="none">
+      <View style={styles.content}>
+        <Touchable
+          onPress={() =>
+            navigation.navigate('SellerPage', { pharmacyId: seller.id })
+          }
+        >
+          <Row gap="md" style={styles.seller}>
+            <Monogram name={seller.name} />
+            <SellerIdentity seller={seller} />
+            <Icon name="chevron-right" size={22} color="accentForeground" />
           </Row>
-        </>
-      )}
+        </Touchable>
+        {competingOfferCount > 0 && (
+          <>
+            <Divider />
+            <Row>
+              <Column fill>
+                <Typography>
+                  {t('offers.comparison.count', { count: competingOfferCount })}
+                </Typography>
+              </Column>
+              <LinkButton
+                label={t('offers.comparison.open')}
+                onPress={onCompare}
+              />
+            </Row>
+          </>
+        )}
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   seller: { paddingVertical: spacing.md },
 });
 

@@ -42,7 +42,7 @@ const SellerScreen = ({ navigation, route: { params } }) => {
               tone="neutral"
               title={t('offers.seller.removed')}
               actionLabel={t('offers.browse')}
-              onAction={() => navigation.popTo('Search')}
+              onAction={() => navigation.replace('Search')}
             />
           )}
         </QueryContent>

@@ -86,10 +86,10 @@ const TierHint = ({ hint, onSelect }) => {
     >
       <Icon name="lightbulb-on-outline" color="statusSuccess" />
       <Column fill>
-        <Typography color="statusSuccess">
-          <Typography variant="bodyStrong" color="statusSuccess">
-            {t('offers.hint.add', { qty: formatInteger(hint.missingQty) })}
-          </Typography>{' '}
+        <Typography variant="bodyStrong" color="statusSuccess">
+          {t('offers.hint.add', { qty: formatInteger(hint.missingQty) })}
+        </Typography>
+        <Typography variant="caption" color="statusSuccess">
           {hint.lowersTotal
             ? t('offers.hint.lowerTotal', {
                 qty: formatInteger(hint.qty),
