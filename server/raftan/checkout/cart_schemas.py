@@ -3,10 +3,11 @@ from typing import Any
 from marshmallow import Schema, fields, validate
 
 from raftan.checkout.availability import UnavailabilityReason
+from raftan.offers.listing_terms import MAX_QTY
+from raftan.offers.schemas import OfferTierSchema
 from raftan.schema_fields import create_enum_field
 from raftan.summary_schemas import PharmacySummarySchema, ProductSummarySchema
 
-MAX_QTY = 9_999
 # The largest integers that an INTEGER column and a JavaScript number hold exactly.
 MAX_STOCK = 2**31 - 1
 MAX_AMOUNT_KURUS = 2**53 - 1
@@ -61,17 +62,12 @@ class CartLineFiguresSchema(Schema):
     qty_available = fields.Integer(required=True)
 
 
-class CartTierSchema(Schema):
-    min_qty = fields.Integer(required=True)
-    unit_price_kurus = fields.Integer(required=True)
-
-
 class CartOfferSchema(Schema):
     id = fields.UUID(required=True)
     product = fields.Nested(ProductSummarySchema, required=True)
     expiry_date = fields.Date(required=True)
     list_unit_price_kurus = fields.Integer(required=True)
-    tiers = fields.List(fields.Nested(CartTierSchema), required=True)
+    tiers = fields.List(fields.Nested(OfferTierSchema), required=True)
 
 
 class CartLineSchema(Schema):

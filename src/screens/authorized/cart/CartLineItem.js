@@ -15,10 +15,9 @@ import useFormatters from '../../../hooks/useFormatters';
 import useIsOnline from '../../../hooks/useIsOnline';
 import { MIN_TOUCH_SIZE, spacing } from '../../../styles/theme';
 import { getUnitPrice } from '../../../utils/pricing';
+import { MAX_QTY } from '../listings/editor/fieldSchemas';
 import LineChangeNotice from './LineChangeNotice';
 import { needsReview } from './lineChanges';
-
-const MAX_QTY = 9999;
 
 /** The quantity on screen follows the taps at once, and returns to the server's if saving fails. */
 const useLineQuantity = line => {
