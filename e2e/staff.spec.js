@@ -91,6 +91,6 @@ test('a partial refund splits the money', async ({ openApp }) => {
   const sendAsSeller = await createApiClient(order.seller.email);
   expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'confirmed',
-    payout: { amount_kurus: 387600 },
+    settlement: { payout: { amount_kurus: 387600 } },
   });
 });

@@ -23,7 +23,7 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
   await callControl(`/orders/${order.id}/advance-time`, { days: 30 });
   expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'disputed',
-    payout: null,
+    settlement: { payout: null },
   });
 
   const staffPage = await openConsole(openApp);
@@ -37,6 +37,6 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
   ).toBeVisible();
   expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'refunded',
-    payout: null,
+    settlement: { payout: null },
   });
 });

@@ -17,9 +17,9 @@ const QUEUES = {
   applications: ApplicationQueue,
   disputes: DisputeQueue,
   support: SupportInbox,
+  transfers: TransferQueue,
   iban_changes: IbanQueue,
   products: ProductQueue,
-  transfers: TransferQueue,
 };
 
 const StaffConsoleScreen = ({ navigation }) => {

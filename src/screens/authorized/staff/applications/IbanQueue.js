@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import LabeledValue from '../../../../components/view/LabeledValue';
-import { groupCharacters } from '../../../../utils/text';
+import { formatIban } from '../../../../utils/identifiers';
 import FlagRow from '../members/FlagRow';
 import LicenseDocument from '../members/LicenseDocument';
 import PhoneVerification from '../members/PhoneVerification';
@@ -32,14 +32,14 @@ const IbanQueue = () => {
         <LabeledValue
           fill={false}
           label={t('staff.iban.current')}
-          value={groupCharacters(pharmacy.iban, 4)}
+          value={formatIban(pharmacy.iban)}
           variant="body"
           color="foregroundMuted"
         />
         <LabeledValue
           fill={false}
           label={t('staff.iban.requested')}
-          value={groupCharacters(change.iban, 4)}
+          value={formatIban(change.iban)}
         />
         {duplicateCount > 0 ? (
           <FlagRow

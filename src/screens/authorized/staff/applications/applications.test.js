@@ -93,6 +93,16 @@ test('the expanded application stays when another agent clears one above it', as
   expect(await findExpandedItem('Lale')).toBeVisible();
 });
 
+test('a search expands its first match', async () => {
+  await openQueue(buildApplications('Moda', 'Lale'));
+  fireEvent.press(screen.getByRole('button', { name: /Lale/ }));
+  api.reply(LIST_ROUTE, buildPage(buildApplications('Şifa 1', 'Şifa 2')));
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'sifa');
+
+  expect(await findExpandedItem('Şifa 1')).toBeVisible();
+});
+
 test('a licence in use is flagged', async () => {
   const flags = { is_license_in_use: true, duplicate_license_count: 1 };
 

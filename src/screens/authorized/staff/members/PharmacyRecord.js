@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import LabeledValue from '../../../../components/view/LabeledValue';
 import Row from '../../../../components/view/Row';
-import { groupCharacters } from '../../../../utils/text';
+import { formatIban } from '../../../../utils/identifiers';
 import LicenseDocument from './LicenseDocument';
 import PhoneVerification from './PhoneVerification';
 import ReviewFlags from './ReviewFlags';
@@ -25,7 +25,7 @@ const PharmacyRecord = ({ member, record }) => {
       <LabeledValue
         fill={false}
         label={t('staff.record.iban')}
-        value={groupCharacters(pharmacy.iban, 4)}
+        value={formatIban(pharmacy.iban)}
       />
       <LabeledValue
         fill={false}

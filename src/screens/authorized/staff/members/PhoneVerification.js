@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMemberDecision } from '../../../../api/staff/members';
 import ToggleRow from '../../../../components/form/ToggleRow';
 import useIsOnline from '../../../../hooks/useIsOnline';
+import { formatPhone } from '../../../../utils/identifiers';
 
 const PhoneVerification = ({ pharmacy }) => {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ const PhoneVerification = ({ pharmacy }) => {
   return (
     <ToggleRow
       label={t('staff.phone.verified')}
-      description={pharmacy.phone}
+      description={formatPhone(pharmacy.phone)}
       value={pharmacy.phone_verified}
       disabled={!isOnline || verification.isPending}
       onChange={isVerified =>

@@ -18,6 +18,7 @@ const ProductMatches = ({ searchText }) => {
   return (
     <ProductReviewList
       query={query}
+      searchText={searchText}
       emptyState={searchText ? <NoMatches /> : prompt}
     />
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import FormTextField from '../../../../components/form/FormTextField';
 import ConfirmationSheet from '../../../../components/modals/ConfirmationSheet';
 import FilterChip from '../../../../components/view/FilterChip';
-import Row from '../../../../components/view/Row';
 import useValidatedForm from '../../../../hooks/useValidatedForm';
+import { spacing } from '../../../../styles/theme';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -47,9 +47,9 @@ const ReasonSheet = ({
       {...sheetProps}
     >
       {children}
-      <Row wrap role="radiogroup" style={styles.templates}>
+      <View role="radiogroup" style={styles.templates}>
         {templateNames.map(renderTemplate)}
-      </Row>
+      </View>
       <FormTextField
         control={form.control}
         name="reason"
@@ -63,7 +63,7 @@ const ReasonSheet = ({
 };
 
 const styles = StyleSheet.create({
-  templates: { rowGap: 0 },
+  templates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
 
 export default ReasonSheet;

@@ -1,31 +1,20 @@
-import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment } from 'react';
 import Card from '../../../../components/view/Card';
 import Divider from '../../../../components/view/Divider';
 import PagedList from '../../../../components/view/PagedList';
-import { spacing } from '../../../../styles/theme';
+import useExpandedItem from './useExpandedItem';
 
-/**
- * A list with one expanded item: the first, or the one that the agent tapped. When that item
- * leaves the list, its successor expands. `renderSummary` receives `(item, isExpanded)`.
- */
-const ReviewQueue = ({ query, renderSummary, renderDetails, ...listProps }) => {
-  const [selection, setSelection] = useState({ id: null, index: 0 });
-  const items = query.data?.pages.flatMap(page => page.items) ?? [];
-  const expandedItem =
-    items.find(item => item.id === selection.id) ??
-    items[Math.min(selection.index, items.length - 1)];
-  const expandedIndex = items.indexOf(expandedItem);
+/** A list with one expanded item. `renderSummary` receives `(item, isExpanded)`. */
+const ReviewQueue = ({
+  query,
+  searchText = '',
+  renderSummary,
+  renderDetails,
+  ...listProps
+}) => {
+  const [expandedItem, expandItem] = useExpandedItem(query, searchText);
 
-  // Following the id keeps the item expanded while other agents clear the items above it.
-  if (
-    expandedItem &&
-    (expandedItem.id !== selection.id || expandedIndex !== selection.index)
-  ) {
-    setSelection({ id: expandedItem.id, index: expandedIndex });
-  }
-
-  const renderItem = ({ item, index }) =>
+  const renderItem = ({ item }) =>
     item === expandedItem ? (
       <Card>
         {renderSummary(item, true)}
@@ -34,20 +23,12 @@ const ReviewQueue = ({ query, renderSummary, renderDetails, ...listProps }) => {
         <Fragment key={item.version}>{renderDetails(item)}</Fragment>
       </Card>
     ) : (
-      <Card
-        aria-expanded={false}
-        style={styles.collapsed}
-        onPress={() => setSelection({ id: item.id, index })}
-      >
+      <Card aria-expanded={false} onPress={() => expandItem(item)}>
         {renderSummary(item, false)}
       </Card>
     );
 
   return <PagedList query={query} renderItem={renderItem} {...listProps} />;
 };
-
-const styles = StyleSheet.create({
-  collapsed: { paddingVertical: spacing.md },
-});
 
 export default ReviewQueue;

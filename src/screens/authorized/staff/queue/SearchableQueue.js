@@ -20,6 +20,7 @@ const SearchableQueue = ({ queueName, emptyState, ...queueProps }) => {
   return (
     <ReviewQueue
       query={query}
+      searchText={searchText}
       header={
         isSearchable && (
           <SearchField
