@@ -81,6 +81,9 @@ class TradeRunner:
                 if trade.has_failed_payout:
                     self.store.schedule_fault("create_payout", "rejected")
                 send_transfer(Payout, payout.id)
+                if trade.has_failed_payout:
+                    payout.failure_reason = "Alıcı hesabı para girişine kapalı."
+                    session.commit()
         return order
 
     def choose_lines(self, trade: Trade) -> list[tuple[Offer, int]]:

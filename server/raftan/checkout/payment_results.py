@@ -18,8 +18,8 @@ from raftan.gateways.payment import Payment, ProviderStatus
 from raftan.i18n import LocalizedText
 from raftan.models.checkout import Checkout, CheckoutStatus, PaymentAttempt, PaymentAttemptStatus
 from raftan.models.notifications import NotificationTarget, NotificationTopic
-from raftan.models.orders import Order
 from raftan.notifications.outbox import NotificationType, notify_member
+from raftan.payments.announcements import get_first_order_id
 from raftan.payments.refunds import schedule_refund
 
 logger = logging.getLogger(__name__)
@@ -117,13 +117,10 @@ def apply_charge(checkout: Checkout, attempt: PaymentAttempt, payment: Payment) 
         return
 
     schedule_refund(checkout.id, payment.payment_ref, None, payment.amount_kurus)
-    first_order_id = session.scalar(
-        select(Order.id).where(Order.checkout_id == checkout.id).order_by(Order.number).limit(1)
-    )
     notify_member(
         checkout.buyer.member,
         SURPLUS_PAYMENT_REFUNDED,
-        first_order_id,
+        get_first_order_id(checkout.id),
         amount_kurus=payment.amount_kurus,
     )
     publish_checkout_change(checkout, "checkout")

@@ -6,12 +6,8 @@ from raftan.clock import get_istanbul_date
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order
 from raftan.notifications.outbox import NotificationType, notify_member
+from raftan.order_numbers import format_order_number
 from raftan.realtime import STAFF_ROOM, get_member_room, publish_change
-
-
-def format_order_number(number: int) -> str:
-    """Group the digits in threes: 104218 becomes "104 218"."""
-    return f"{number:,}".replace(",", " ")
 
 
 def notify_party(

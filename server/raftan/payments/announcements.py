@@ -11,6 +11,7 @@ from raftan.models.notifications import NotificationTarget, NotificationTopic
 from raftan.models.orders import Order
 from raftan.models.transfers import Payout, Refund, TransferStatus
 from raftan.notifications.outbox import NotificationType, notify_member
+from raftan.order_numbers import format_order_number
 from raftan.realtime import STAFF_ROOM, get_member_room, publish_change
 
 PAYOUT_NOTIFICATIONS = {
@@ -19,8 +20,8 @@ PAYOUT_NOTIFICATIONS = {
         NotificationTarget.WALLET,
         title=LocalizedText(tr="Ödemeniz gönderildi", en="Your payout was sent"),
         body=LocalizedText(
-            tr="#{number} numaralı satışınız için {amount_kurus} banka hesabınıza gönderildi.",
-            en="{amount_kurus} for sale #{number} was sent to your bank account.",
+            tr="{number} numaralı satışınız için {amount_kurus} banka hesabınıza gönderildi.",
+            en="{amount_kurus} for order {number} was sent to your bank account.",
         ),
     ),
     TransferStatus.FAILED: NotificationType(
@@ -28,9 +29,9 @@ PAYOUT_NOTIFICATIONS = {
         NotificationTarget.WALLET,
         title=LocalizedText(tr="Ödemeniz gecikiyor", en="Your payout is delayed"),
         body=LocalizedText(
-            tr="#{number} numaralı satışınızın {amount_kurus} tutarındaki ödemesi tamamlanamadı. "
+            tr="{number} numaralı satışınızın {amount_kurus} tutarındaki ödemesi tamamlanamadı. "
             "Paranız güvende; ekibimiz ilgileniyor.",
-            en="The payout of {amount_kurus} for sale #{number} did not go through. "
+            en="The payout of {amount_kurus} for order {number} did not go through. "
             "Your money is safe and our team is on it.",
         ),
     ),
@@ -79,21 +80,21 @@ def announce_outcome(transfer: Refund | Payout) -> None:
         notify_member(
             member,
             PAYOUT_NOTIFICATIONS[transfer.status],
-            number=transfer.order.number,
+            number=format_order_number(transfer.order.number),
             amount_kurus=transfer.amount_kurus,
         )
     else:
         notify_member(
             member,
             REFUND_NOTIFICATIONS[transfer.status],
-            transfer.order_id or get_first_order_id(transfer),
+            transfer.order_id or get_first_order_id(transfer.checkout_id),
             amount_kurus=transfer.amount_kurus,
         )
     publish_transfer_change(transfer)
 
 
-def get_first_order_id(refund: Refund) -> UUID | None:
-    """Return the order that the notification opens when a whole payment is refunded."""
+def get_first_order_id(checkout_id: UUID) -> UUID | None:
+    """Return the order that a notification opens when a whole payment is refunded."""
     return session.scalar(
-        select(Order.id).filter_by(checkout_id=refund.checkout_id).order_by(Order.number).limit(1)
+        select(Order.id).filter_by(checkout_id=checkout_id).order_by(Order.number).limit(1)
     )

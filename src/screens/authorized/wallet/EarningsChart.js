@@ -11,11 +11,13 @@ import { palette, radius, spacing } from '../../../styles/theme';
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 88;
 
-/** A bar per month. Pressing a bar shows its amount. */
+/** A bar per month, at least one of them positive. Pressing a bar shows its amount. */
 const EarningsChart = ({ earnings }) => {
   const { t } = useTranslation();
   const { formatDate, formatKurus } = useFormatters();
-  const [selectedIndex, setSelectedIndex] = useState(earnings.length - 1);
+  const [selectedIndex, setSelectedIndex] = useState(() =>
+    earnings.map(entry => entry.amount_kurus > 0).lastIndexOf(true),
+  );
   const selected = earnings[selectedIndex];
   const maxKurus = Math.max(1, ...earnings.map(entry => entry.amount_kurus));
 

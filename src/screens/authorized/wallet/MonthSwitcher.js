@@ -16,12 +16,13 @@ import {
 
 export const getCurrentMonth = () => toIsoDate(startOfMonth(getIstanbulNow()));
 
+export const shiftMonth = (month, monthCount) =>
+  toIsoDate(addMonths(toIstanbulDate(month), monthCount));
+
 /** Months are ISO dates of their first day. `firstMonth` is undefined until it has loaded. */
 const MonthSwitcher = ({ month, firstMonth, onChange }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const changeMonth = monthCount =>
-    onChange(toIsoDate(addMonths(toIstanbulDate(month), monthCount)));
 
   return (
     <Row style={styles.switcher}>
@@ -30,7 +31,7 @@ const MonthSwitcher = ({ month, firstMonth, onChange }) => {
         color="accentForeground"
         label={t('statements.previousMonth')}
         disabled={Boolean(firstMonth) && month <= firstMonth}
-        onPress={() => changeMonth(-1)}
+        onPress={() => onChange(shiftMonth(month, -1))}
       />
       <Column fill>
         <Typography variant="heading" align="center" aria-live="polite">
@@ -42,7 +43,7 @@ const MonthSwitcher = ({ month, firstMonth, onChange }) => {
         color="accentForeground"
         label={t('statements.nextMonth')}
         disabled={month >= getCurrentMonth()}
-        onPress={() => changeMonth(1)}
+        onPress={() => onChange(shiftMonth(month, 1))}
       />
     </Row>
   );

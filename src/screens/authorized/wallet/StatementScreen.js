@@ -7,7 +7,7 @@ import EmptyState from '../../../components/view/EmptyState';
 import QueryContent from '../../../components/view/QueryContent';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import Typography from '../../../components/view/Typography';
-import MonthSwitcher, { getCurrentMonth } from './MonthSwitcher';
+import MonthSwitcher, { getCurrentMonth, shiftMonth } from './MonthSwitcher';
 import StatementSectionCard, { SECTION_NAMES } from './StatementSectionCard';
 
 const YEAR_AND_MONTH_LENGTH = 'YYYY-MM'.length;
@@ -71,6 +71,12 @@ const StatementScreen = () => {
               icon="file-table"
               title={t('statements.empty.title')}
               message={t('statements.empty.message')}
+              actionLabel={t('statements.empty.action')}
+              onAction={
+                month > statement.first_month
+                  ? () => setMonth(shiftMonth(month, -1))
+                  : undefined
+              }
             />
           )
         }

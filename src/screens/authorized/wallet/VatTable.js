@@ -13,7 +13,13 @@ const TableRow = ({ rate, amounts, color, variant }) => (
     </Typography>
     {amounts.map((text, index) => (
       <Column key={index} fill>
-        <Typography variant={variant} color={color} align="right">
+        <Typography
+          variant={variant}
+          color={color}
+          align="right"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {text}
         </Typography>
       </Column>
