@@ -94,6 +94,8 @@ test('orders in every status', async ({ openApp }) => {
   await sellerPage.getByRole('tab', { name: 'Satış' }).first().click();
   await saveLoadedScreenshots(sellerPage, 'orders-selling');
   await saveDetails(sellerPage, paidOrders, 'selling');
+  await sellerPage.getByRole('radio', { name: 'İtiraz var' }).click();
+  await saveLoadedScreenshots(sellerPage, 'orders-filtered');
 });
 
 test('shipping and cancelling', async ({ openApp }) => {

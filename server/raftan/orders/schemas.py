@@ -10,6 +10,7 @@ from raftan.orders.disputes import calculate_claim_kurus
 from raftan.orders.permissions import OrderAction, OrderSide
 from raftan.orders.views import DeadlineKind
 from raftan.pagination import PageSchema
+from raftan.payments.holds import PayoutHoldReason
 from raftan.schema_fields import create_enum_field
 from raftan.summary_schemas import PharmacySummarySchema, ProductSummarySchema
 from raftan.uploads.schemas import UploadSchema
@@ -125,7 +126,7 @@ class OrderPageSchema(PageSchema):
 
 
 class OrderSchema(OrderSummarySchema):
-    """`label_url`, `settlement` and `buyer_invoice_details` are null for the buyer."""
+    """`label_url` and the fields after it are null for the buyer."""
 
     shipping_kurus = fields.Integer(required=True)
     refunded_goods_kurus = fields.Integer(required=True)
@@ -138,6 +139,7 @@ class OrderSchema(OrderSummarySchema):
     rating = fields.Nested(RatingSchema, required=True, allow_none=True)
     label_url = fields.String(required=True, allow_none=True)
     settlement = fields.Nested(OrderSettlementSchema, required=True, allow_none=True)
+    payout_hold_reason = create_enum_field(PayoutHoldReason, required=True, allow_none=True)
     buyer_invoice_details = fields.Nested(InvoiceDetailsSchema, required=True, allow_none=True)
 
 

@@ -9,11 +9,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload, selectinload
 
-from raftan.database import get_one_or_404
+from raftan.database import get_one_or_404, session
 from raftan.models.disputes import Dispute
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order, OrderActor, OrderLine, OrderStatus
 from raftan.models.shipments import Shipment, ShipmentStatus
+from raftan.models.transfers import Refund
 from raftan.orders.permissions import (
     OrderAction,
     OrderSide,
@@ -25,6 +26,7 @@ from raftan.orders.permissions import (
     list_allowed_actions,
 )
 from raftan.pagination import Page, paginate
+from raftan.payments.holds import PayoutHoldReason, build_hold_reason
 
 SUMMARY_OPTIONS = (
     joinedload(Order.buyer, innerjoin=True),
@@ -98,6 +100,22 @@ class OrderView:
     def label_url(self) -> str | None:
         is_printable = self.is_seller and self.order.status is OrderStatus.SHIPPED
         return self.shipment.label_url if is_printable and self.shipment else None
+
+    @property
+    def refund(self) -> Refund | None:
+        """For an order that was never paid, the refund of a charge that arrived too late."""
+        if self.order.paid_at is not None:
+            return self.order.refund
+        statement = select(Refund).filter_by(checkout_id=self.order.checkout_id, order_id=None)
+        return session.scalar(statement.order_by(Refund.created_at.desc()).limit(1))
+
+    @property
+    def payout_hold_reason(self) -> PayoutHoldReason | None:
+        payout = self.order.payout
+        if not self.is_seller or payout is None or payout.sent_at is not None:
+            return None
+        reason = session.scalar(select(build_hold_reason(payout.pharmacy_id)))
+        return PayoutHoldReason(reason) if reason else None
 
     @property
     def settlement(self) -> Order | None:

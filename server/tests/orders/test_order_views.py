@@ -1,12 +1,14 @@
 import pytest
 
-from dev.factories import PharmacyFactory
+from dev.factories import OfferFactory, PharmacyFactory
 from dev.order_factories import (
     create_order_with_status,
 )
 from raftan.database import session
 from raftan.models.members import MemberStatus
-from tests.support.database import record_queries
+from raftan.models.orders import Order
+from tests.support.checkout import abandon_checkout, open_checkout, pay_checkout
+from tests.support.database import list_rows, record_queries
 from tests.support.network import wait_until
 from tests.support.orders import (
     DISPUTE_BODY,
@@ -135,6 +137,25 @@ def test_seller_sees_the_payout_breakdown(get_as):
     settlement = get_as(order.seller, order)["settlement"]
 
     assert (settlement["commission_kurus"], settlement["payout_kurus"]) == (20_825, 395_675)
+
+
+def test_suspended_seller_sees_why_the_payout_waits(get_as):
+    order = create_order_with_status("confirmed")
+    order.seller.member.status = MemberStatus.SUSPENDED
+    session.commit()
+
+    assert get_as(order.seller, order)["payout_hold_reason"] == "suspension"
+
+
+def test_cancelled_order_shows_the_refund_of_a_late_charge(get_as, create_client):
+    client = create_client(PharmacyFactory().member)
+    checkout = open_checkout(client, OfferFactory())
+    abandon_checkout(client, checkout)
+
+    pay_checkout(checkout)
+    [order] = list_rows(Order)
+
+    assert get_as(order.buyer, order)["refund"]["amount_kurus"] == 90_490
 
 
 def test_seller_sees_the_buyers_invoice_details(get_as):

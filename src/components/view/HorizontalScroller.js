@@ -2,8 +2,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
 
 /** A row that scrolls sideways to the screen's edges. Its parent has the gutter as padding. */
-const HorizontalScroller = ({ children }) => (
+const HorizontalScroller = ({ ref, children }) => (
   <ScrollView
+    ref={ref}
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"

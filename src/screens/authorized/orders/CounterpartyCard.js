@@ -2,41 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/view/Card';
 import Divider from '../../../components/view/Divider';
-import IconButton from '../../../components/view/IconButton';
 import LabeledValue from '../../../components/view/LabeledValue';
 import LinkButton from '../../../components/view/LinkButton';
 import ListRow from '../../../components/view/ListRow';
 import Monogram from '../../../components/view/Monogram';
 import Row from '../../../components/view/Row';
 import SectionHeading from '../../../components/view/SectionHeading';
-import { showSuccessToast } from '../../../components/view/ToastHost';
-import { useDeviceAdapters } from '../../../device/DeviceAdaptersContext';
+import CopyButton from './CopyButton';
 
 const formatAddress = ({ address, district, city }) =>
   `${address}, ${district}, ${city}`;
 
 const InvoiceDetails = ({ details }) => {
   const { t } = useTranslation();
-  const { clipboard } = useDeviceAdapters();
-
-  const handleCopy = () => {
-    clipboard.setText(
-      [details.name, details.tax_no, formatAddress(details)].join('\n'),
-    );
-    showSuccessToast(t('orders.invoice.copied'));
-  };
+  const text = [details.name, details.tax_no, formatAddress(details)].join(
+    '\n',
+  );
 
   return (
     <>
       <SectionHeading
         title={t('orders.invoice.title')}
         action={
-          <IconButton
-            icon="content-copy"
-            size={22}
-            color="accentForeground"
+          <CopyButton
+            text={text}
             label={t('orders.invoice.copy')}
-            onPress={handleCopy}
+            copiedMessage={t('orders.invoice.copied')}
           />
         }
       />

@@ -1,24 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../../api/member';
 import { useOrdersQuery } from '../../../api/orders';
 import EmptyState from '../../../components/view/EmptyState';
-import FilterChip from '../../../components/view/FilterChip';
-import HorizontalScroller from '../../../components/view/HorizontalScroller';
 import LinkButton from '../../../components/view/LinkButton';
 import PagedList from '../../../components/view/PagedList';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import SegmentedTabs from '../../../components/view/SegmentedTabs';
-import { palette, spacing } from '../../../styles/theme';
-import { ORDER_STATUSES } from './OrderStatusChip';
+import OrderStatusFilter from './OrderStatusFilter';
 import OrderSummaryCard from './OrderSummaryCard';
 
 const SIDES = ['buying', 'selling'];
-// A seller sees an order only once it is paid.
-const STATUSES_BY_SIDE = {
-  buying: ORDER_STATUSES,
-  selling: ORDER_STATUSES.filter(status => status !== 'awaiting_payment'),
-};
 const EMPTY_STATE_TABS = { buying: 'Home', selling: 'Selling' };
 
 const renderOrder = ({ item }) => <OrderSummaryCard order={item} />;
@@ -81,21 +72,12 @@ const OrderHistoryScreen = ({ navigation, route }) => {
         />
       }
     >
-      <View style={styles.filters}>
-        <HorizontalScroller key={side}>
-          {[undefined, ...STATUSES_BY_SIDE[side]].map(option => (
-            <FilterChip
-              key={option ?? 'all'}
-              role="radio"
-              label={
-                option ? t(`orders.status.${option}`) : t('orders.list.all')
-              }
-              isSelected={option === status}
-              onPress={() => selectStatus(option)}
-            />
-          ))}
-        </HorizontalScroller>
-      </View>
+      <OrderStatusFilter
+        key={side}
+        side={side}
+        value={status}
+        onChange={selectStatus}
+      />
       <PagedList
         key={`${side}:${status}`}
         query={query}
@@ -106,13 +88,5 @@ const OrderHistoryScreen = ({ navigation, route }) => {
     </ScreenLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  filters: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-    backgroundColor: palette.surface,
-  },
-});
 
 export default OrderHistoryScreen;

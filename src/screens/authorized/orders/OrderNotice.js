@@ -21,6 +21,8 @@ const STYLES_BY_KIND = {
   held: { tone: 'success', icon: 'shield-lock' },
   disputedSale: { tone: 'error', icon: 'alert-circle' },
   payoutScheduled: { tone: 'success', icon: 'bank-transfer-in' },
+  suspensionHold: { tone: 'warning', icon: 'pause-circle' },
+  ibanHold: { tone: 'warning', icon: 'pause-circle' },
   payoutSent: { tone: 'success', icon: 'check-circle' },
   payoutFailed: { tone: 'warning', icon: 'bank-remove' },
   cancelledSale: { tone: 'neutral', icon: 'close-circle' },
@@ -37,6 +39,7 @@ const PAYOUT_KINDS = {
   sent: 'payoutSent',
   failed: 'payoutFailed',
 };
+const HOLD_KINDS = { suspension: 'suspensionHold', iban_change: 'ibanHold' };
 const PURCHASE_KINDS = {
   awaiting_payment: 'unpaid',
   paid: 'protected',
@@ -75,12 +78,17 @@ const describePurchase = ({
   };
 };
 
-const describeSale = ({ status, deadline, settlement }) => {
+const describeSale = ({
+  status,
+  deadline,
+  settlement,
+  payout_hold_reason: holdReason,
+}) => {
   const amountKurus = settlement?.payout_kurus;
   if (settlement?.payout) {
     const { payout } = settlement;
     return {
-      kind: PAYOUT_KINDS[payout.status],
+      kind: HOLD_KINDS[holdReason] ?? PAYOUT_KINDS[payout.status],
       amountKurus,
       date: payout.sent_at ?? payout.scheduled_for,
     };
@@ -117,7 +125,7 @@ const OrderNotice = ({ order, onAction }) => {
       <Notice
         {...STYLES_BY_KIND[kind]}
         title={t(`orders.noticeTitle.${kind}`, values)}
-        message={deadlineText ? `${message} ${deadlineText}.` : message}
+        message={deadlineText ? `${message}\n${deadlineText}.` : message}
       />
       {isPurchase && order.allowed_actions.includes('cancel') && (
         <ActionButton

@@ -51,26 +51,28 @@ const OrderSummaryCard = ({ order }) => {
           form={product.form}
           size={48}
         />
-        <Column fill>
+        <Column fill gap="xs">
           <Typography variant="bodyStrong" numberOfLines={2}>
             {productName}
           </Typography>
-          <Typography variant="caption" color="foregroundMuted">
-            {lines.length > 1
-              ? t('orders.list.linesAndUnits', {
-                  lineCount: lines.length,
-                  unitCount,
-                })
-              : t('orders.units', { unitCount })}
-          </Typography>
+          <Row wrap justify="space-between">
+            <Typography variant="caption" color="foregroundMuted">
+              {lines.length > 1
+                ? t('orders.list.linesAndUnits', {
+                    lineCount: lines.length,
+                    unitCount,
+                  })
+                : t('orders.units', { unitCount })}
+            </Typography>
+            <Typography variant="price">
+              {formatKurus(
+                order.side === 'selling'
+                  ? order.goods_total_kurus
+                  : order.total_kurus,
+              )}
+            </Typography>
+          </Row>
         </Column>
-        <Typography variant="price">
-          {formatKurus(
-            order.side === 'selling'
-              ? order.goods_total_kurus
-              : order.total_kurus,
-          )}
-        </Typography>
       </Row>
       {deadlineText && (
         <>

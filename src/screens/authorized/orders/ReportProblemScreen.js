@@ -1,6 +1,5 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useOrderQuery, useReportProblem } from '../../../api/orders';
 import { useIsUploading } from '../../../api/uploads';
@@ -17,7 +16,6 @@ import SectionHeading from '../../../components/view/SectionHeading';
 import { showSuccessToast } from '../../../components/view/ToastHost';
 import Typography from '../../../components/view/Typography';
 import useValidatedForm from '../../../hooks/useValidatedForm';
-import { spacing } from '../../../styles/theme';
 import ClaimedUnitsField from './ClaimedUnitsField';
 import StatementField from './StatementField';
 
@@ -72,7 +70,7 @@ const ReportProblemScreen = ({ navigation, route }) => {
 
   const renderReasons = ({ field, fieldState }) => (
     <Column gap="xs">
-      <Row wrap role="radiogroup" style={styles.reasons}>
+      <Row wrap role="radiogroup">
         {REASONS.map(reason => (
           <FilterChip
             key={reason}
@@ -161,10 +159,5 @@ const ReportProblemScreen = ({ navigation, route }) => {
     </ScreenLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  // Each chip's touch target already pads it.
-  reasons: { rowGap: spacing.none },
-});
 
 export default ReportProblemScreen;

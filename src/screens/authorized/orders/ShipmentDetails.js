@@ -2,25 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { useShareLabel } from '../../../api/orders';
 import ActionButton from '../../../components/view/ActionButton';
 import Divider from '../../../components/view/Divider';
-import IconButton from '../../../components/view/IconButton';
 import LabeledValue from '../../../components/view/LabeledValue';
 import Row from '../../../components/view/Row';
-import { showSuccessToast } from '../../../components/view/ToastHost';
-import { useDeviceAdapters } from '../../../device/DeviceAdaptersContext';
 import { groupCharacters } from '../../../utils/text';
+import CopyButton from './CopyButton';
 
 const TRACKING_GROUP_SIZE = 4;
 
 const ShipmentDetails = ({ order }) => {
   const { t } = useTranslation();
-  const { clipboard } = useDeviceAdapters();
   const shareLabel = useShareLabel();
   const { shipment } = order;
-
-  const handleCopy = () => {
-    clipboard.setText(shipment.tracking_no);
-    showSuccessToast(t('orders.shipment.copied'));
-  };
+  // Polling stops when the order is settled, so the carrier's status would be stale.
+  const isSettled = ['confirmed', 'refunded'].includes(order.status);
 
   const handleShareLabel = () =>
     shareLabel.mutate({
@@ -38,21 +32,21 @@ const ShipmentDetails = ({ order }) => {
           })}
           value={groupCharacters(shipment.tracking_no, TRACKING_GROUP_SIZE)}
         />
-        <IconButton
-          icon="content-copy"
-          size={22}
-          color="accentForeground"
+        <CopyButton
+          text={shipment.tracking_no}
           label={t('orders.shipment.copy')}
-          onPress={handleCopy}
+          copiedMessage={t('orders.shipment.copied')}
         />
       </Row>
-      {order.status !== 'confirmed' && (
-        <LabeledValue
-          fill={false}
-          label={shipment.carrier_name}
-          value={t(`orders.shipmentStatus.${shipment.status}`)}
-        />
-      )}
+      <LabeledValue
+        fill={false}
+        label={t('orders.shipment.carrier')}
+        value={
+          isSettled
+            ? shipment.carrier_name
+            : `${shipment.carrier_name} · ${t(`orders.shipmentStatus.${shipment.status}`)}`
+        }
+      />
       {order.label_url && (
         <ActionButton
           isCompact
