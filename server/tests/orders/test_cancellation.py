@@ -54,7 +54,7 @@ def test_cancelling_an_unpaid_order_puts_a_sold_out_offer_back_on_sale():
 def test_one_of_two_sellers_cancels_and_only_that_order_is_refunded(post_as):
     buyer = PharmacyFactory()
     cancelled, kept = create_unpaid_orders(buyer, [(OfferFactory(), 1)], [(OfferFactory(), 2)])
-    pay_checkout(kept.checkout, buyer)
+    pay_checkout(kept.checkout)
 
     post_as(cancelled.seller, cancelled, "cancel")
 
