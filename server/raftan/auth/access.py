@@ -67,3 +67,8 @@ def get_current_pharmacy() -> Pharmacy:
     if pharmacy is None:
         raise ApiError(FORBIDDEN)
     return pharmacy
+
+
+def get_member_key() -> str:
+    """Return the key of a rate limit per member. Apply the limit below the access rule."""
+    return str(get_current_member().id)

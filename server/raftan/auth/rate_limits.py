@@ -3,7 +3,7 @@
 from flask import request
 
 from raftan.app_context import get_settings
-from raftan.auth.access import get_current_member
+from raftan.auth.access import get_member_key
 from raftan.auth.hashing import compute_keyed_hash
 from raftan.auth.schemas import CodeRequestSchema
 from raftan.extensions import limiter
@@ -21,5 +21,5 @@ limit_codes_per_email = limiter.limit(
     lambda: get_settings().code_rate_limit_per_email, key_func=get_email_key
 )
 limit_codes_per_member = limiter.limit(
-    lambda: get_settings().code_rate_limit_per_email, key_func=lambda: str(get_current_member().id)
+    lambda: get_settings().code_rate_limit_per_email, key_func=get_member_key
 )

@@ -4,7 +4,13 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from raftan.app_context import get_settings
-from raftan.auth.access import get_current_member, require_member, require_signed_in, require_staff
+from raftan.auth.access import (
+    get_current_member,
+    get_member_key,
+    require_member,
+    require_signed_in,
+    require_staff,
+)
 from raftan.extensions import limiter
 from raftan.models.support import SupportMessage, SupportThread, ThreadStatus
 from raftan.notifications.schemas import UnreadCountSchema
@@ -12,10 +18,6 @@ from raftan.pagination import Page, PageQuerySchema
 from raftan.support import messages, schemas, staff_inbox, threads
 
 blueprint = Blueprint("support", __name__)
-
-
-def get_member_key() -> str:
-    return str(get_current_member().id)
 
 
 def is_staff_request() -> bool:

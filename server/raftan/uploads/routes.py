@@ -5,7 +5,7 @@ from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 
 from raftan.app_context import get_settings
-from raftan.auth.access import get_current_member, require_signed_in
+from raftan.auth.access import get_current_member, get_member_key, require_signed_in
 from raftan.extensions import limiter
 from raftan.models.uploads import Upload
 from raftan.uploads.attachments import get_readable_upload
@@ -19,7 +19,7 @@ blueprint = Blueprint("uploads", __name__)
 
 limit_uploads_per_member = limiter.limit(
     lambda: get_settings().upload_rate_limit_per_member,
-    key_func=lambda: str(get_current_member().id),
+    key_func=get_member_key,
 )
 
 
