@@ -30,9 +30,8 @@ const SCREENS_BY_ACTION = {
   answer_dispute: 'AnswerDispute',
 };
 
-const OrderDetailScreen = ({ navigation, route }) => {
+const OrderDetail = ({ navigation, orderId }) => {
   const { t } = useTranslation();
-  const { orderId } = route.params;
   const query = useOrderQuery(orderId);
   const order = query.data;
   const [sheetAction, setSheetAction] = useState(null);
@@ -83,5 +82,14 @@ const OrderDetailScreen = ({ navigation, route }) => {
     </ScreenLayout>
   );
 };
+
+// A notification can change `orderId` in place. The key discards the previous order's open sheet.
+const OrderDetailScreen = ({ navigation, route: { params } }) => (
+  <OrderDetail
+    key={params.orderId}
+    navigation={navigation}
+    orderId={params.orderId}
+  />
+);
 
 export default OrderDetailScreen;

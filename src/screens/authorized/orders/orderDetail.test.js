@@ -7,6 +7,7 @@ import {
 } from '../../../../test/factories/orders';
 import api, { createErrorBody } from '../../../../test/inMemoryApi';
 import { renderApp } from '../../../../test/renderApp';
+import navigationRef from '../../../navigation/navigationRef';
 
 const QUOTES = [
   { carrier_code: 'turna', carrier_name: 'Turna Kargo', price_kurus: 5490 },
@@ -162,4 +163,20 @@ test('a rating sends the chosen score', async () => {
     score: 4,
     comment: '',
   });
+});
+
+test("opening another order closes the first one's sheet", async () => {
+  await openOrder(
+    buildPurchase({ status: 'delivered', allowed_actions: ['confirm'] }),
+  );
+  await pressButton('Teslim aldım');
+  const otherOrder = buildPurchase({ number: 104219 });
+  api.reply('GET /orders/{order_id}', otherOrder);
+
+  await act(async () =>
+    navigationRef.navigate('OrderDetail', { orderId: otherOrder.id }),
+  );
+
+  await screen.findByText('Sipariş 104 219');
+  expect(screen.queryByRole('button', { name: 'Onayla' })).toBeNull();
 });
