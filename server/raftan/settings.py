@@ -56,6 +56,13 @@ class Settings(BaseSettings):
     late_payment_check_hours: int = 24
     shipping_fee_cache_minutes: int = Field(default=10, ge=1)
 
+    # Purchase plans
+    plan_time_limit_seconds: float = Field(default=3.5, ge=0)
+    # Per API process.
+    plan_max_concurrent_count: int = Field(default=2, ge=1, le=8)
+    plan_queue_timeout_seconds: float = Field(default=5, ge=0)
+    plan_rate_limit_per_member: str = "20 per minute"
+
     # Orders
     commission_basis_points: int = Field(default=500, ge=0, le=10_000)
     withholding_basis_points: int = Field(ge=0, le=10_000)

@@ -14,6 +14,7 @@ from dev.seed.members import (
 )
 from dev.seed.offers import FEATURED_OFFERS, create_offers
 from dev.seed.products import create_products, create_unapproved_products
+from dev.seed.shopping_list import create_shopping_list
 from dev.seed.trades import TradeRunner
 from raftan.database import session
 from raftan.models.base import Base
@@ -55,6 +56,7 @@ def create_seed_data(store: FakeStore) -> None:
     # The featured offers keep the stock that dev/README.md gives.
     runner = TradeRunner(random, store, staff, pharmacies, offers[len(FEATURED_OFFERS) :])
     create_conversations(staff, pharmacies, runner.run_trades())
+    create_shopping_list(pharmacies["buyer"])
     request_iban_change(pharmacies["falez"])
     settle_notifications()
     session.commit()

@@ -674,6 +674,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("pharmacy_id", name=op.f("pk_seller_registrations")),
     )
     op.create_table(
+        "shopping_lists",
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("min_shelf_life_months", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["pharmacies.id"], name=op.f("fk_shopping_lists_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("pharmacy_id", name=op.f("pk_shopping_lists")),
+    )
+    op.create_table(
         "cart_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -868,6 +877,25 @@ def upgrade() -> None:
             initially="DEFERRED",
             name=op.f("uq_price_tiers_offer_id_min_qty"),
         ),
+    )
+    op.create_table(
+        "shopping_list_lines",
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("qty_set_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("qty >= 1", name=op.f("ck_shopping_list_lines_qty_positive")),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"],
+            ["shopping_lists.pharmacy_id"],
+            name=op.f("fk_shopping_list_lines_pharmacy_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_shopping_list_lines_product_id")
+        ),
+        sa.PrimaryKeyConstraint("pharmacy_id", "product_id", name=op.f("pk_shopping_list_lines")),
     )
     op.create_table(
         "disputes",
@@ -1310,6 +1338,7 @@ def downgrade() -> None:
     op.drop_table("order_events")
     op.drop_index("ix_disputes_open", table_name="disputes", postgresql_where="resolution IS NULL")
     op.drop_table("disputes")
+    op.drop_table("shopping_list_lines")
     op.drop_table("price_tiers")
     op.drop_index(
         op.f("ix_payment_attempts_created_at"),
@@ -1350,6 +1379,7 @@ def downgrade() -> None:
         postgresql_where="checkout_id IS NOT NULL",
     )
     op.drop_table("cart_lines")
+    op.drop_table("shopping_lists")
     op.drop_table("seller_registrations")
     op.drop_index(op.f("ix_offers_seller_pharmacy_id_created_at_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_product_id"), table_name="offers")

@@ -21,6 +21,7 @@ from raftan.models.notifications import DeviceToken, Notification
 from raftan.models.offers import Offer, OfferStatus
 from raftan.models.orders import Order
 from raftan.models.ratings import Rating
+from raftan.models.shopping_lists import ShoppingList
 from raftan.models.staff import StaffDecision
 from raftan.models.support import SupportThread
 from raftan.models.uploads import Upload
@@ -31,7 +32,10 @@ from raftan.uploads.storage import delete_uploads
 
 # The rows that reference the member or the pharmacy through these columns are deleted.
 MEMBER_OWNER_COLUMNS = (DeviceToken.member_id, Notification.member_id, SupportThread.member_id)
-PHARMACY_OWNER_COLUMNS = (IbanChange.pharmacy_id,)
+PHARMACY_OWNER_COLUMNS = (
+    ShoppingList.pharmacy_id,
+    IbanChange.pharmacy_id,
+)
 
 ERASED_NAME = "—"
 

@@ -2,11 +2,13 @@
 
 from enum import StrEnum
 
+from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
 
-from raftan.models.members import MemberStatus, Pharmacy
+from raftan.models.members import Member, MemberStatus, Pharmacy
 from raftan.models.offers import Offer, OfferStatus, PauseReason
 from raftan.offers.stock import get_earliest_sellable_expiry
+from raftan.offers.summaries import IS_ACTIVE
 
 # The loader option for the relationships that `get_unavailability_reason` reads.
 LOAD_SELLER = joinedload(Offer.seller, innerjoin=True).joinedload(Pharmacy.member, innerjoin=True)
@@ -37,3 +39,15 @@ def get_unavailability_reason(offer: Offer, buyer: Pharmacy) -> UnavailabilityRe
     if offer.status is not OfferStatus.ACTIVE:
         return UnavailabilityReason.WITHDRAWN
     return None
+
+
+def select_purchasable_offers(buyer: Pharmacy) -> Select[Offer]:
+    """Select the offers for which `get_unavailability_reason` is None, joined to their sellers."""
+    return (
+        select(Offer)
+        .join(Offer.seller)
+        .join(Pharmacy.member)
+        .where(IS_ACTIVE, Offer.qty_available > 0, Offer.seller_pharmacy_id != buyer.id)
+        .where(Member.status == MemberStatus.APPROVED)
+        .where(Offer.expiry_date >= get_earliest_sellable_expiry())
+    )

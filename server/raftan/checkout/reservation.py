@@ -1,6 +1,5 @@
 """Turns the cart into a checkout with one unpaid order per seller."""
 
-from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import timedelta
 
@@ -49,7 +48,7 @@ def create_checkout(buyer: Pharmacy, idempotency_key: str, total_kurus: int) -> 
     checkout that it created.
     """
     sellers = session.scalars(CART_SELLERS_QUERY, {"member_id": buyer.member_id}).all()
-    shipping_fees = get_seller_shipping_fees(sellers, buyer)
+    shipping_fees = require_shipping_fees({seller.city for seller in sellers}, buyer)
 
     expires_at = get_current_time() + timedelta(minutes=get_settings().reservation_minutes)
     checkout = session.scalar(
@@ -69,9 +68,9 @@ def create_checkout(buyer: Pharmacy, idempotency_key: str, total_kurus: int) -> 
     return CheckoutDetail(checkout, orders, start_attempt(checkout, buyer, orders))
 
 
-def get_seller_shipping_fees(sellers: Sequence[Pharmacy], buyer: Pharmacy) -> dict[str, int]:
+def require_shipping_fees(origins: set[str], buyer: Pharmacy) -> dict[str, int]:
     try:
-        return get_shipping_fees({seller.city for seller in sellers}, buyer.city)
+        return get_shipping_fees(origins, buyer.city)
     except GatewayError as error:
         raise ApiError(errors.SHIPPING_UNAVAILABLE) from error
 

@@ -1,0 +1,1 @@
+"""The shopping list, and the cheapest way to buy it."""

@@ -1,0 +1,32 @@
+"""Runs the optimizer on a native thread, so that the gevent worker serves other requests."""
+
+from collections.abc import Sequence
+from functools import cache
+from threading import BoundedSemaphore
+from typing import cast
+
+from gevent import get_hub
+
+from raftan.app_context import get_settings
+from raftan.errors import ApiError
+from raftan.purchase_plans import errors
+from raftan.purchase_plans.market import Demand, ShippingFees
+from raftan.purchase_plans.optimizer import Solution, optimize_purchases
+
+
+@cache
+def get_solver_semaphore(max_concurrent_count: int) -> BoundedSemaphore:
+    return BoundedSemaphore(max_concurrent_count)
+
+
+def optimize_on_thread(demands: Sequence[Demand], fees: ShippingFees) -> Solution:
+    """Wait for a free solver, or refuse. Hold no database connection while calling this."""
+    settings = get_settings()
+    semaphore = get_solver_semaphore(settings.plan_max_concurrent_count)
+    if not semaphore.acquire(timeout=settings.plan_queue_timeout_seconds):
+        raise ApiError(errors.PLANNER_BUSY)
+    try:
+        arguments = (demands, fees, settings.plan_time_limit_seconds)
+        return cast(Solution, get_hub().threadpool.apply(optimize_purchases, arguments))
+    finally:
+        semaphore.release()
