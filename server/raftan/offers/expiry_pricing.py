@@ -1,9 +1,9 @@
 """Discounts that grow as expiry nears. Prices are a pure function of the terms and the date."""
 
-from calendar import monthrange
 from dataclasses import dataclass
 from datetime import date
 
+from raftan.clock import add_months
 from raftan.money import divide_half_up
 from raftan.offers.listing_terms import ExpiryStep, ListingTerms, Tier
 
@@ -15,10 +15,8 @@ class PriceChange:
 
 
 def get_step_date(expiry_date: date, step: ExpiryStep) -> date:
-    """Return the day on which `step` starts, clamped to the end of a shorter month."""
-    month_count = expiry_date.year * 12 + expiry_date.month - 1 - step.months_before_expiry
-    year, month = month_count // 12, month_count % 12 + 1
-    return date(year, month, min(expiry_date.day, monthrange(year, month)[1]))
+    """Return the day on which `step` starts."""
+    return add_months(expiry_date, -step.months_before_expiry)
 
 
 def list_step_dates(terms: ListingTerms, after_date: date) -> list[date]:

@@ -44,7 +44,7 @@ PLAN_CHANGED = ErrorType(
     409,
     "plan_changed",
     LocalizedText(
-        tr="Fiyat, stok veya sepetiniz değişti; sepete bir şey eklemedik. Yeni tutarı kontrol edin.",
+        tr="Fiyat, stok veya sepetiniz değişti; ürünleri eklemedik. Yeni tutarı kontrol edin.",
         en="Prices, stock or your cart changed, so we added nothing. Check the new total.",
     ),
 )

@@ -11,10 +11,10 @@ from raftan.catalog.search import (
     match_names,
     search_products,
 )
-from raftan.checkout.cart_schemas import MAX_QTY
 from raftan.database import session
 from raftan.errors import ApiError
 from raftan.models.catalog import Product, ProductReviewStatus
+from raftan.offers.listing_terms import MAX_QTY
 from raftan.purchase_plans import errors
 from raftan.purchase_plans.line_parsing import ParsedLine, parse_line
 from raftan.purchase_plans.shopping_list import MAX_LINE_COUNT

@@ -4,7 +4,7 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from raftan.app_context import get_settings
-from raftan.auth.access import get_current_member, get_current_pharmacy, require_approved
+from raftan.auth.access import get_current_pharmacy, get_member_key, require_approved
 from raftan.checkout.cart_pricing import Cart
 from raftan.checkout.cart_schemas import CartSchema
 from raftan.extensions import limiter
@@ -18,7 +18,7 @@ from raftan.purchase_plans.shopping_list import ListContents
 blueprint = Blueprint("shopping_list", __name__)
 
 limit_per_member = limiter.limit(
-    lambda: get_settings().plan_rate_limit_per_member, key_func=lambda: str(get_current_member().id)
+    lambda: get_settings().plan_rate_limit_per_member, key_func=get_member_key
 )
 
 

@@ -2,10 +2,10 @@ from marshmallow import Schema, fields, validate
 
 from raftan.checkout.cart_schemas import (
     MAX_AMOUNT_KURUS,
-    MAX_QTY,
     MAX_REVIEWED_LINE_COUNT,
     create_positive_integer_field,
 )
+from raftan.offers.listing_terms import MAX_QTY
 from raftan.purchase_plans.line_matching import MatchStatus
 from raftan.purchase_plans.shopping_list import MAX_LINE_COUNT
 from raftan.schema_fields import Text, create_enum_field

@@ -7,18 +7,17 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from dateutil.relativedelta import relativedelta
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from raftan.checkout.cart_schemas import MAX_QTY
-from raftan.clock import get_current_date, get_current_time
+from raftan.clock import add_months, get_current_date, get_current_time
 from raftan.database import get_one_or_404, session
 from raftan.errors import NOT_FOUND, ApiError
 from raftan.models.catalog import Product, ProductReviewStatus
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order, OrderLine, OrderStatus
 from raftan.models.shopping_lists import ShoppingList, ShoppingListLine
+from raftan.offers.listing_terms import MAX_QTY
 from raftan.purchase_plans import errors
 
 MAX_LINE_COUNT = 100
@@ -39,7 +38,7 @@ class ListContents:
 
     @property
     def min_expiry_date(self) -> date:
-        return get_current_date() + relativedelta(months=self.min_shelf_life_months)
+        return add_months(get_current_date(), self.min_shelf_life_months)
 
 
 def get_list(buyer: Pharmacy) -> ListContents:
@@ -140,7 +139,7 @@ def remove_lines(buyer: Pharmacy, product_id: UUID | None = None) -> ListContent
 
 
 def lock_open_quantities(buyer: Pharmacy) -> dict[UUID, int]:
-    """Lock the list and delete its fully bought lines, which bounds its rows. The caller commits."""
+    """Lock the list, and delete its fully bought lines. The caller commits."""
     lock_list(buyer)
     quantities = {line.product.id: line.qty for line in list_open_lines(buyer)}
     session.execute(

@@ -6,7 +6,7 @@ from datetime import date
 from sqlalchemy import Date, cast, func, select
 from sqlalchemy.orm import joinedload
 
-from raftan.clock import ISTANBUL, get_current_date, get_start_of_day
+from raftan.clock import ISTANBUL, add_months, get_current_date, get_start_of_day
 from raftan.database import session
 from raftan.models.members import Pharmacy
 from raftan.models.orders import HELD_STATUSES, Order
@@ -14,7 +14,6 @@ from raftan.models.transfers import Payout, TransferStatus
 from raftan.pagination import DEFAULT_PAGE_SIZE, Page, paginate
 from raftan.payments.holds import PayoutHoldReason, build_hold_reason
 from raftan.payments.sums import sum_kurus
-from raftan.wallet.months import add_months
 
 CHART_MONTH_COUNT = 6
 

@@ -4,12 +4,7 @@ from datetime import date, datetime
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_
 
-from raftan.clock import get_start_of_day
-
-
-def add_months(month: date, month_count: int) -> date:
-    year, month_index = divmod(month.year * 12 + month.month - 1 + month_count, 12)
-    return date(year, month_index + 1, 1)
+from raftan.clock import add_months, get_start_of_day
 
 
 def is_in_month(column: SQLColumnExpression[datetime | None], month: date) -> ColumnElement[bool]:
