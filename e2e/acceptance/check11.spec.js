@@ -17,6 +17,15 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
   await pressButton(buyerPage, 'Sorun bildir');
   await buyerPage.getByRole('radio', { name: /^Hasarlı/ }).click();
   await buyerPage.getByLabel('Açıklama').fill('Koli ıslak, şişeler kırık.');
+  const photo = await buyerPage.screenshot({ type: 'jpeg' });
+  const fileChooser = buyerPage.waitForEvent('filechooser');
+  await pressButton(buyerPage, 'Galeri');
+  await (
+    await fileChooser
+  ).setFiles({ name: 'koli.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await expect(
+    buyerPage.getByRole('button', { name: /dosyasını görüntüle/ }),
+  ).toBeVisible();
   await pressButton(buyerPage, 'Bildirimi gönder');
 
   await expectOrderStatus(buyerPage, 'İtiraz var');
@@ -29,6 +38,9 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
   const staffPage = await openConsole(openApp);
   await expandDispute(staffPage, order);
   await expect(findText(staffPage, 'Koli ıslak, şişeler kırık.')).toBeVisible();
+  await expect(
+    staffPage.getByRole('button', { name: /koli.jpg/ }).locator('img'),
+  ).toBeAttached();
   await pressButton(staffPage, 'Tam iade');
   await confirmWithReason(staffPage, 'İtiraz haklı', 'Kararı uygula');
 
@@ -37,6 +49,6 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
   ).toBeVisible();
   expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'refunded',
-    settlement: { payout: null },
+    settlement: null,
   });
 });
