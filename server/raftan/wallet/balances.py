@@ -67,7 +67,8 @@ def get_wallet(pharmacy: Pharmacy) -> Wallet:
 
 def list_monthly_earnings(pharmacy: Pharmacy) -> list[MonthlyEarnings]:
     """Return the sum of sent payouts for each of the latest months, oldest first."""
-    months = [add_months(get_current_date(), -age) for age in reversed(range(CHART_MONTH_COUNT))]
+    current_month = get_current_date().replace(day=1)
+    months = [add_months(current_month, -age) for age in reversed(range(CHART_MONTH_COUNT))]
     sent_month = cast(func.date_trunc("month", func.timezone(ISTANBUL.key, Payout.sent_at)), Date)
     rows = session.execute(
         select(sent_month.label("month"), sum_kurus(Payout.amount_kurus))
