@@ -1,6 +1,6 @@
 const { test: baseTest, expect } = require('@playwright/test');
 const { PREVIEW_URL } = require('./environment');
-const { signInThroughApi } = require('./server');
+const { readLatestCode, signInThroughApi } = require('./server');
 
 // Chromium logs every 4xx response and dropped connection, which tests cause on purpose.
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
@@ -59,4 +59,20 @@ const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
-module.exports = { expect, findText, openTab, pressButton, test };
+/** Signs in from the Welcome screen. */
+const signInWithCode = async (page, email) => {
+  await page.getByLabel('E-posta').fill(email);
+  await pressButton(page, 'Giriş kodu gönder');
+  const codeField = page.getByLabel('6 haneli kod');
+  await codeField.waitFor();
+  await codeField.fill(await readLatestCode(email));
+};
+
+module.exports = {
+  expect,
+  findText,
+  openTab,
+  pressButton,
+  signInWithCode,
+  test,
+};

@@ -2,6 +2,7 @@ const { expect } = require('@playwright/test');
 const { API_URL } = require('./environment');
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const LARGE_TEXT_SCALE = 1.3;
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 const ERROR_BODY = {
@@ -24,13 +25,33 @@ const waitUntilLoaded = page =>
     page.getByRole('progressbar', { name: /^(Yükleniyor|Loading)$/ }),
   ).toHaveCount(0);
 
-/** Saves a loaded screen at the default size and on a small phone. */
+/** Imitates the system's text size. Returns a handle to a function that restores the text. */
+const scaleText = (page, scale) =>
+  page.evaluateHandle(factor => {
+    const elements = [...document.querySelectorAll('[dir=auto]')].filter(
+      element => !getComputedStyle(element).fontFamily.includes('Icons'),
+    );
+    const animations = elements.map(element => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const keyframe = {
+        fontSize: `calc(${fontSize} * ${factor})`,
+        lineHeight: `calc(${lineHeight} * ${factor})`,
+      };
+      return element.animate([keyframe, keyframe], { fill: 'forwards' });
+    });
+    return () => animations.forEach(animation => animation.cancel());
+  }, scale);
+
+/** Saves a loaded screen at the default size, on a small phone, and there with large text. */
 const saveLoadedScreenshots = async (page, name) => {
   const viewport = page.viewportSize();
   await waitUntilLoaded(page);
   await saveScreenshot(page, name);
   await page.setViewportSize(SMALL_VIEWPORT);
   await saveScreenshot(page, `${name}-small`);
+  const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
+  await saveScreenshot(page, `${name}-large-text`);
+  await restoreText.evaluate(restore => restore());
   await page.setViewportSize(viewport);
 };
 
@@ -86,4 +107,5 @@ module.exports = {
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
+  waitUntilLoaded,
 };

@@ -23,7 +23,7 @@ const listUpcomingNames = ({ status, side }) => {
 };
 
 /**
- * Returns the order's events and then the steps still to come. `name` is a key of `orders.steps`,
+ * Returns the order's events and then the steps still to come. `name` is a key under orders.steps,
  * and `state` is "done", "current" or "upcoming".
  */
 export const listTimelineSteps = order => {
