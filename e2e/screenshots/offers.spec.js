@@ -1,4 +1,10 @@
-const { expect, findText, pressButton, test } = require('../support/fixtures');
+const {
+  expect,
+  findText,
+  openTab,
+  pressButton,
+  test,
+} = require('../support/fixtures');
 const { openOffer, searchOffers } = require('../support/offers');
 const {
   saveLoadedScreenshots,
@@ -77,6 +83,16 @@ test('scanner', async ({ openApp }) => {
   await pressButton(page, 'Devam');
   await expect(findText(page, 'Bu barkod geçerli değil')).toBeVisible();
   await saveScreenshot(page, 'scanner-denied');
+});
+
+test('product picker', async ({ openApp }) => {
+  const page = await openApp(BUYER_EMAIL);
+  await openTab(page, 'Satış');
+  await pressButton(page, 'Yeni ilan');
+  await pressButton(page, 'Katalogda ara');
+  await page.getByRole('searchbox').last().fill('tablet');
+  await expect(page.getByRole('dialog')).toContainText('Vitanova');
+  await saveLoadedScreenshots(page, 'product-picker');
 });
 
 test('search', async ({ openApp }) => {

@@ -9,17 +9,17 @@ const createUniqueName = suffix => {
   return `Z${letters.join('')} ${suffix}`;
 };
 
-/** Opens Search from Home and types `text`. */
+/** Opens Search from Home, types `text` and waits for its results. */
 const searchOffers = async (page, text) => {
   await pressButton(page, /^(Ürün adı veya barkod|Product name or barcode)$/);
+  const response = page.waitForResponse(/\/offers\?q=/);
   await page.getByRole('searchbox').fill(text);
+  await response;
 };
 
 /** Opens the cheapest offer of a product from Home. */
 const openOffer = async (page, productName) => {
-  const response = page.waitForResponse(/\/offers\?q=/);
   await searchOffers(page, productName);
-  await response;
   await page.getByRole('button', { name: productName }).first().click();
 };
 

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createId } from '../../../../test/factories/common';
+import { buildMember } from '../../../../test/factories/member';
 import { buildHome } from '../../../../test/factories/offers';
 import api from '../../../../test/inMemoryApi';
 import { renderApp } from '../../../../test/renderApp';
@@ -69,4 +70,20 @@ test('a category opens the search with its filter', async () => {
   await pressButton('Ağız bakımı');
 
   expect(await screen.findByText('Filtre · 1')).toBeOnTheScreen();
+});
+
+test('a start without a network shows the stored offers', async () => {
+  const member = buildMember();
+  api.reply('GET /home', buildHome());
+  const adapters = await renderApp({ member });
+  await waitFor(async () =>
+    expect(await adapters.storage.getItem('queryCache')).toContain('Vitanova'),
+  );
+  screen.unmount();
+  api.reset();
+  adapters.network.setOnline(false);
+
+  await renderApp({ member, adapters });
+
+  expect(await screen.findByText(/^Vitanova/)).toBeOnTheScreen();
 });
