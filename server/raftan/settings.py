@@ -48,6 +48,7 @@ class Settings(BaseSettings):
     # Offers
     min_shelf_life_days: int = 30
     auto_pause_notice_days: int = 7
+    stock_import_rate_limit: str = "60 per minute; 1000 per day"
 
     # Checkout
     reservation_minutes: int = 30

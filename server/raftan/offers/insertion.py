@@ -1,9 +1,10 @@
-"""Stores new offers with COPY, which is several times faster than the session's flush."""
+"""Stores offers in bulk, which is several times faster than the session's flush."""
 
 from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import uuid4
 
+from sqlalchemy import delete, update
 from sqlalchemy.sql.schema import ScalarElementColumnDefault
 
 from raftan.clock import get_current_time
@@ -20,6 +21,25 @@ def insert_offers(offers: Sequence[Offer]) -> None:
         offer.product_id = offer.product.id
         offer.created_at = offer.updated_at = now
     copy_rows(Offer, map(vars, offers))
+    insert_tiers(offers)
+
+
+def overwrite_offers(offers: Sequence[Offer]) -> None:
+    """Store revised copies of locked offers, which stay out of the session. The caller commits."""
+    if not offers:
+        return
+    now = get_current_time()
+    column_names = Offer.__table__.columns.keys()
+    rows = [
+        {name: vars(offer)[name] for name in column_names} | {"updated_at": now} for offer in offers
+    ]
+    session.execute(update(Offer), rows, execution_options={"synchronize_session": False})
+    old_tiers = delete(PriceTier).where(PriceTier.offer_id.in_([offer.id for offer in offers]))
+    session.execute(old_tiers, execution_options={"synchronize_session": False})
+    insert_tiers(offers)
+
+
+def insert_tiers(offers: Sequence[Offer]) -> None:
     copy_rows(
         PriceTier,
         (

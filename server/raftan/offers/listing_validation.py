@@ -15,14 +15,14 @@ from raftan.offers.listing_terms import (
 from raftan.offers.visibility import MarketConditions
 
 
-def validate_expiry(expiry_date: date, conditions: MarketConditions) -> None:
+def validate_expiry(
+    expiry_date: date, conditions: MarketConditions, field: str = "expiry_date"
+) -> None:
     if expiry_date < conditions.earliest_expiry:
         day_count = (conditions.earliest_expiry - conditions.today).days
-        raise ApiError(listing_errors.EXPIRY_TOO_SOON, field="expiry_date", day_count=day_count)
+        raise ApiError(listing_errors.EXPIRY_TOO_SOON, field=field, day_count=day_count)
     if expiry_date > conditions.today + timedelta(days=365.25 * MAX_SHELF_LIFE_YEARS):
-        raise ApiError(
-            listing_errors.EXPIRY_TOO_FAR, field="expiry_date", year_count=MAX_SHELF_LIFE_YEARS
-        )
+        raise ApiError(listing_errors.EXPIRY_TOO_FAR, field=field, year_count=MAX_SHELF_LIFE_YEARS)
 
 
 def validate_qty(qty: int, field: str = "qty_available") -> None:

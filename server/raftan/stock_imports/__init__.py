@@ -1,0 +1,1 @@
+"""Turns a stock file into offers: read, preview, publish. Only publishing stores anything."""
