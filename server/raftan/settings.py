@@ -41,6 +41,9 @@ class Settings(BaseSettings):
     unread_notification_email_minutes: int = 15
     notification_max_attempts: int = Field(default=10, ge=2, le=20)
 
+    # Stock alerts
+    max_stock_alert_count: int = Field(default=500, ge=1)
+
     # Support
     support_message_rate_limit: str = "20 per minute; 300 per day"
     support_thread_rate_limit: str = "10 per hour"

@@ -60,6 +60,13 @@ def upgrade() -> None:
         "ix_members_staff", "members", ["id"], unique=False, postgresql_where="role = 'staff'"
     )
     op.create_table(
+        "stock_alert_scans",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_stock_alert_scans_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_alert_scans")),
+    )
+    op.create_table(
         "verification_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column(
@@ -119,6 +126,7 @@ def upgrade() -> None:
                 "thread",
                 "offer",
                 "listing",
+                "stock_alerts",
                 "wallet",
                 "profile",
                 name="notificationtarget",
@@ -664,6 +672,7 @@ def upgrade() -> None:
         ["seller_pharmacy_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(op.f("ix_offers_updated_at"), "offers", ["updated_at"], unique=False)
     op.create_table(
         "seller_registrations",
         sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
@@ -681,6 +690,30 @@ def upgrade() -> None:
             ["pharmacy_id"], ["pharmacies.id"], name=op.f("fk_shopping_lists_pharmacy_id")
         ),
         sa.PrimaryKeyConstraint("pharmacy_id", name=op.f("pk_shopping_lists")),
+    )
+    op.create_table(
+        "stock_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("max_unit_price_kurus", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["pharmacies.id"], name=op.f("fk_stock_alerts_pharmacy_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_stock_alerts_product_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_alerts")),
+        sa.UniqueConstraint(
+            "product_id", "pharmacy_id", name=op.f("uq_stock_alerts_product_id_pharmacy_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_stock_alerts_pharmacy_id_created_at_id"),
+        "stock_alerts",
+        ["pharmacy_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "cart_lines",
@@ -896,6 +929,44 @@ def upgrade() -> None:
             ["product_id"], ["products.id"], name=op.f("fk_shopping_list_lines_product_id")
         ),
         sa.PrimaryKeyConstraint("pharmacy_id", "product_id", name=op.f("pk_shopping_list_lines")),
+    )
+    op.create_table(
+        "stock_alert_matches",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_price_kurus", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preexisting",
+                "pending",
+                "notified",
+                name="matchstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["stock_alerts.id"],
+            name=op.f("fk_stock_alert_matches_alert_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["offers.id"], name=op.f("fk_stock_alert_matches_offer_id")
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "offer_id", name=op.f("pk_stock_alert_matches")),
+    )
+    op.create_index(
+        op.f("ix_stock_alert_matches_offer_id"), "stock_alert_matches", ["offer_id"], unique=False
+    )
+    op.create_index(
+        "ix_stock_alert_matches_pending",
+        "stock_alert_matches",
+        ["alert_id"],
+        unique=False,
+        postgresql_where="status = 'pending'",
     )
     op.create_table(
         "disputes",
@@ -1338,6 +1409,13 @@ def downgrade() -> None:
     op.drop_table("order_events")
     op.drop_index("ix_disputes_open", table_name="disputes", postgresql_where="resolution IS NULL")
     op.drop_table("disputes")
+    op.drop_index(
+        "ix_stock_alert_matches_pending",
+        table_name="stock_alert_matches",
+        postgresql_where="status = 'pending'",
+    )
+    op.drop_index(op.f("ix_stock_alert_matches_offer_id"), table_name="stock_alert_matches")
+    op.drop_table("stock_alert_matches")
     op.drop_table("shopping_list_lines")
     op.drop_table("price_tiers")
     op.drop_index(
@@ -1379,8 +1457,11 @@ def downgrade() -> None:
         postgresql_where="checkout_id IS NOT NULL",
     )
     op.drop_table("cart_lines")
+    op.drop_index(op.f("ix_stock_alerts_pharmacy_id_created_at_id"), table_name="stock_alerts")
+    op.drop_table("stock_alerts")
     op.drop_table("shopping_lists")
     op.drop_table("seller_registrations")
+    op.drop_index(op.f("ix_offers_updated_at"), table_name="offers")
     op.drop_index(op.f("ix_offers_seller_pharmacy_id_created_at_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_product_id"), table_name="offers")
     op.drop_index(
@@ -1541,6 +1622,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("verification_codes")
+    op.drop_table("stock_alert_scans")
     op.drop_index("ix_members_staff", table_name="members", postgresql_where="role = 'staff'")
     op.drop_index(
         "ix_members_not_approved", table_name="members", postgresql_where="status <> 'approved'"

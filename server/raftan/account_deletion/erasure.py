@@ -23,6 +23,7 @@ from raftan.models.orders import Order
 from raftan.models.ratings import Rating
 from raftan.models.shopping_lists import ShoppingList
 from raftan.models.staff import StaffDecision
+from raftan.models.stock_alerts import StockAlert
 from raftan.models.support import SupportThread
 from raftan.models.uploads import Upload
 from raftan.offers.stock import lock_matching_offers
@@ -35,6 +36,7 @@ MEMBER_OWNER_COLUMNS = (DeviceToken.member_id, Notification.member_id, SupportTh
 PHARMACY_OWNER_COLUMNS = (
     ShoppingList.pharmacy_id,
     IbanChange.pharmacy_id,
+    StockAlert.pharmacy_id,
 )
 
 ERASED_NAME = "—"

@@ -23,6 +23,7 @@ class NotificationTarget(StrEnum):
     THREAD = "thread"
     OFFER = "offer"
     LISTING = "listing"
+    STOCK_ALERTS = "stock_alerts"
     WALLET = "wallet"
     PROFILE = "profile"
 

@@ -58,6 +58,7 @@ class Offer(UuidModel):
         Index(None, "next_step_date", postgresql_where="next_step_date IS NOT NULL"),
         CheckConstraint("qty_available >= 0", name="qty_available_not_negative"),
         Index(None, "seller_pharmacy_id", "created_at", "id"),
+        Index(None, "updated_at"),
         create_search_index("product", "product_id", "best_unit_price_kurus", "id"),
         create_search_index("city", "seller_city", "category"),
         create_search_index("price", "best_unit_price_kurus", "id"),

@@ -18,6 +18,6 @@ def is_email_enabled(member: Member, notification: Notification) -> bool:
         member.email is not None
         and member.notify_by_email
         # News of another pharmacy's offer concerns no money or deadline of the member.
-        and notification.target is not NotificationTarget.OFFER
+        and notification.target not in (NotificationTarget.OFFER, NotificationTarget.STOCK_ALERTS)
         and is_push_enabled(member, notification.topic)
     )

@@ -26,6 +26,11 @@ export const TARGETS = {
     listRouteName: 'ListingSelection',
     idParameter: 'offerId',
   },
+  stock_alerts: {
+    icon: 'bell-ring',
+    tone: 'warning',
+    routeName: 'StockAlerts',
+  },
   wallet: { icon: 'wallet', tone: 'success', routeName: 'Wallet' },
   profile: { icon: 'account', tone: 'neutral', routeName: 'Profile' },
 };

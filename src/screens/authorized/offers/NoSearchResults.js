@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/view/EmptyState';
+import UnofferedProducts from '../stockAlerts/UnofferedProducts';
 import EmptyMarket from './EmptyMarket';
 import { countFilters } from './useFilterDefinitions';
 
@@ -21,7 +22,7 @@ const NoSearchResults = ({ text, filters, onClearFilters, onClearText }) => {
   if (text === '') {
     return <EmptyMarket />;
   }
-  return (
+  const emptyState = (
     <EmptyState
       icon="magnify"
       title={t('search.empty.title', { text })}
@@ -30,6 +31,7 @@ const NoSearchResults = ({ text, filters, onClearFilters, onClearText }) => {
       onAction={onClearText}
     />
   );
+  return <UnofferedProducts text={text} fallback={emptyState} />;
 };
 
 export default NoSearchResults;

@@ -9,6 +9,7 @@ import EmptyState from '../../../components/view/EmptyState';
 import Notice from '../../../components/view/Notice';
 import QueryContent from '../../../components/view/QueryContent';
 import ScreenLayout from '../../../components/view/ScreenLayout';
+import FollowButton from '../stockAlerts/FollowButton';
 import ComparisonSheet from './ComparisonSheet';
 import OfferProductCard from './OfferProductCard';
 import OfferSellerCard from './OfferSellerCard';
@@ -121,6 +122,7 @@ const OfferDetailScreen = ({ navigation, route: { params } }) => {
   return (
     <ScreenLayout
       title={t('offers.detail.title')}
+      headerAction={offer && !isOwn && <FollowButton product={offer.product} />}
       footer={renderFooter()}
       onRefresh={query.refetch}
     >

@@ -6,6 +6,7 @@ import ListRow from '../../../components/view/ListRow';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import Typography from '../../../components/view/Typography';
 import LegalLinks from '../application/LegalLinks';
+import StockAlertsRow from '../stockAlerts/StockAlertsRow';
 import IbanCard from './IbanCard';
 import IdentityCard from './IdentityCard';
 import LanguageRow from './LanguageRow';
@@ -25,6 +26,11 @@ const ProfileScreen = ({ navigation }) => {
   return (
     <ScreenLayout title={t('profile.title')} onRefresh={refetch}>
       <IdentityCard member={member} />
+      {!isStaff && member.status === 'approved' && (
+        <Card>
+          <StockAlertsRow />
+        </Card>
+      )}
       {pharmacy && (
         <PharmacyCard
           title={t('profile.pharmacy.title')}

@@ -1,1 +1,3 @@
-export default {};
+import StockAlertsScreen from './StockAlertsScreen';
+
+export default { StockAlerts: StockAlertsScreen };

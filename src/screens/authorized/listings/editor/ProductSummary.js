@@ -7,6 +7,7 @@ import ListRow from '../../../../components/view/ListRow';
 import useFormatters from '../../../../hooks/useFormatters';
 import { palette } from '../../../../styles/theme';
 import { formatGtin } from '../../../../utils/gtin';
+import DemandNotice from '../../stockAlerts/DemandNotice';
 
 /** The chosen product with its lowest competing price. `action` is a button at its end. */
 const ProductSummary = ({ product, action }) => {
@@ -44,6 +45,7 @@ const ProductSummary = ({ product, action }) => {
         }
         trailing={action}
       />
+      <DemandNotice productId={product.id} />
     </Card>
   );
 };
