@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import IconTile from '../../../../components/icons/IconTile';
+import Card from '../../../../components/view/Card';
+import Divider from '../../../../components/view/Divider';
+import ListRow from '../../../../components/view/ListRow';
+import ProductLineRow from '../ProductLineRow';
+
+const ShortageRow = ({ shortage }) => {
+  const { t } = useTranslation();
+  const { product, listed_qty: listed, planned_qty: planned, short_dated_qty: shortDatedQty } = shortage;
+  const reasons = [
+    planned > 0 && t('shoppingList.plan.shortage.partial', { listed, planned }),
+    planned === 0 && shortDatedQty === 0 && t('shoppingList.plan.shortage.none'),
+    shortDatedQty > 0 && t('shoppingList.plan.shortage.shortDated', { count: shortDatedQty }),
+  ];
+  return <ProductLineRow product={product} subtitle={reasons.filter(Boolean).join('\n')} />;
+};
+
+/** The products that the market lacks, wholly or partly. */
+const ShortageCard = ({ shortages }) => {
+  const { t } = useTranslation();
+  const count = shortages.length;
+  const hasPartialLine = shortages.some(shortage => shortage.planned_qty > 0);
+
+  return (
+    <Card gap="sm" padding="md">
+      <ListRow
+        title={hasPartialLine ? t('shoppingList.plan.shortage.partialTitle', { count }) : t('shoppingList.plan.shortage.title', { count })}
+        subtitle={t('shoppingList.plan.shortage.staysListed')}
+        leading={<IconTile name="package-variant-remove" size={40} />}
+      />
+      <Divider />
+      {shortages.map(shortage => <ShortageRow key={shortage.product.id} shortage={shortage} />)}
+    </Card>
+  );
+};
+
+export default ShortageCard;
