@@ -5,6 +5,7 @@ import {
   useIsCartSaving,
 } from '../../../api/cart';
 import ActionButton from '../../../components/view/ActionButton';
+import LinkButton from '../../../components/view/LinkButton';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import CartLineItem from './CartLineItem';
 import CartNotices from './CartNotices';
@@ -44,6 +45,13 @@ const CartScreen = ({ navigation }) => {
   return (
     <ScreenLayout
       title={t('common.tabs.cart')}
+      headerAction={
+        <LinkButton
+          icon="clipboard-list-outline"
+          label={t('shoppingList.title')}
+          onPress={() => navigation.navigate('ShoppingList')}
+        />
+      }
       isScrollable={false}
       footer={footer}
     >

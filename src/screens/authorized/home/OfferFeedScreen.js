@@ -12,6 +12,7 @@ import SectionHeading from '../../../components/view/SectionHeading';
 import { spacing } from '../../../styles/theme';
 import EmptyMarket from '../offers/EmptyMarket';
 import OfferCard from '../offers/OfferCard';
+import ShoppingListCard from '../shoppingList/ShoppingListCard';
 import CategoryShortcuts from './CategoryShortcuts';
 import HomeHeader from './HomeHeader';
 import PendingActionCard from './PendingActionCard';
@@ -59,6 +60,7 @@ const OfferFeedScreen = ({ navigation }) => {
         {({ pending_actions: actions, recent_offers: offers }) => (
           <>
             {actions.length > 0 && <PendingActionCard actions={actions} />}
+            <ShoppingListCard />
             {offers.length > 0 ? renderOffers(offers) : <EmptyMarket />}
           </>
         )}

@@ -20,7 +20,11 @@ const SourceButton = ({ icon, label, onPress }) => {
   return (
     <Touchable disabled={!isOnline} onPress={onPress} style={styles.source}>
       <IconTile name={icon} size={44} tone={isOnline ? 'warning' : 'neutral'} />
-      <Typography variant="captionStrong" align="center" color={isOnline ? 'foreground' : 'foregroundMuted'}>
+      <Typography
+        variant="captionStrong"
+        align="center"
+        color={isOnline ? 'foreground' : 'foregroundMuted'}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -43,13 +47,33 @@ const AddProductActions = ({ lines }) => {
   return (
     <Card padding="md">
       <Row gap="xs" align="flex-start">
-        <SourceButton icon="magnify" label={t('shoppingList.sources.search')} onPress={() => setOpenSource('search')} />
-        <SourceButton icon="barcode-scan" label={t('shoppingList.sources.scan')} onPress={() => setOpenSource('scan')} />
-        <SourceButton icon="content-paste" label={t('shoppingList.sources.paste')} onPress={() => navigation.navigate('PasteList')} />
-        <SourceButton icon="history" label={t('shoppingList.sources.order')} onPress={() => setOpenSource('order')} />
+        <SourceButton
+          icon="magnify"
+          label={t('shoppingList.sources.search')}
+          onPress={() => setOpenSource('search')}
+        />
+        <SourceButton
+          icon="barcode-scan"
+          label={t('shoppingList.sources.scan')}
+          onPress={() => setOpenSource('scan')}
+        />
+        <SourceButton
+          icon="content-paste"
+          label={t('shoppingList.sources.paste')}
+          onPress={() => navigation.navigate('PasteList')}
+        />
+        <SourceButton
+          icon="history"
+          label={t('shoppingList.sources.order')}
+          onPress={() => setOpenSource('order')}
+        />
       </Row>
-      {openSource === 'search' && <ProductPickerSheet onSelect={handleSelect} onClose={closeSource} />}
-      {openSource === 'scan' && <ListScanner lines={lines} onClose={closeSource} />}
+      {openSource === 'search' && (
+        <ProductPickerSheet onSelect={handleSelect} onClose={closeSource} />
+      )}
+      {openSource === 'scan' && (
+        <ListScanner lines={lines} onClose={closeSource} />
+      )}
       {openSource === 'order' && <PastOrderSheet onClose={closeSource} />}
     </Card>
   );

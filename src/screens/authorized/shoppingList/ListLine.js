@@ -1,4 +1,8 @@
-import { useChangeListQuantity, useRemoveListLine } from '../../../api/shoppingList';
+import { useState } from 'react';
+import {
+  useChangeListQuantity,
+  useRemoveListLine,
+} from '../../../api/shoppingList';
 import useIsOnline from '../../../hooks/useIsOnline';
 import ProductQuantity from './ProductQuantity';
 
@@ -7,13 +11,20 @@ const ListLine = ({ line }) => {
   const isOnline = useIsOnline();
   const changeQuantity = useChangeListQuantity(line.product.id);
   const removeLine = useRemoveListLine(line.product.id);
+  const [unsavedQty, setUnsavedQty] = useState(null);
+
+  const handleChange = qty => {
+    setUnsavedQty(qty);
+    // Only the callback of the latest call runs.
+    changeQuantity.mutate(qty, { onSettled: () => setUnsavedQty(null) });
+  };
 
   return (
     <ProductQuantity
       product={line.product}
-      qty={changeQuantity.isPending ? changeQuantity.variables : line.qty}
+      qty={unsavedQty ?? line.qty}
       disabled={!isOnline || removeLine.isPending}
-      onChange={changeQuantity.mutate}
+      onChange={handleChange}
       onRemove={removeLine.mutate}
     />
   );

@@ -43,7 +43,10 @@ const ListScanner = ({ lines, onClose }) => {
           tone="error"
           icon="alert-circle"
           title={t('shoppingList.scan.failed', { count: failures.length })}
-          message={failures.slice(-MAX_VISIBLE_FAILURE_COUNT).map(({ gtin, message }) => `${formatGtin(gtin)}: ${message}`).join('\n')}
+          message={failures
+            .slice(-MAX_VISIBLE_FAILURE_COUNT)
+            .map(({ gtin, message }) => `${formatGtin(gtin)}: ${message}`)
+            .join('\n')}
         />
       )}
       {lastLine && <ListLine key={lastProductId} line={lastLine} />}

@@ -24,7 +24,10 @@ const ListSummary = ({ list }) => {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
-  const formatMonths = count => count === 0 ? t('shoppingList.shelfLife.any') : t('shoppingList.shelfLife.months', { count });
+  const formatMonths = count =>
+    count === 0
+      ? t('shoppingList.shelfLife.any')
+      : t('shoppingList.shelfLife.months', { count });
 
   return (
     <Column gap="sm" style={styles.summary}>
@@ -39,12 +42,21 @@ const ListSummary = ({ list }) => {
       </Card>
       <SectionHeading
         title={t('shoppingList.productCount', { count: list.lines.length })}
-        action={<LinkButton label={t('shoppingList.clear.action')} requiresNetwork onPress={() => setOpenSheet('clear')} />}
+        action={
+          <LinkButton
+            label={t('shoppingList.clear.action')}
+            requiresNetwork
+            onPress={() => setOpenSheet('clear')}
+          />
+        }
       />
       {openSheet === 'shelfLife' && (
         <OptionSheet
           title={t('shoppingList.shelfLife.title')}
-          options={SHELF_LIFE_MONTHS.map(value => ({ value, label: formatMonths(value) }))}
+          options={SHELF_LIFE_MONTHS.map(value => ({
+            value,
+            label: formatMonths(value),
+          }))}
           value={list.min_shelf_life_months}
           onSelect={setMinShelfLife.mutate}
           onClose={closeSheet}

@@ -27,8 +27,21 @@ const PastOrderSheet = ({ onClose }) => {
     return (
       <OrderRow
         order={order}
-        description={otherLines.length > 0 ? t('shoppingList.pastOrder.products', { name, count: otherLines.length }) : name}
-        trailing={isAdding ? <ActivityIndicator color={palette.accent} /> : <Icon name="plus" size={24} color="accentForeground" />}
+        description={
+          otherLines.length > 0
+            ? t('shoppingList.pastOrder.products', {
+                name,
+                count: otherLines.length,
+              })
+            : name
+        }
+        trailing={
+          isAdding ? (
+            <ActivityIndicator color={palette.accent} />
+          ) : (
+            <Icon name="plus" size={24} color="accentForeground" />
+          )
+        }
         disabled={addOrder.isPending}
         onPress={() => addOrder.mutate(order.id, { onSuccess: handleSuccess })}
       />
@@ -36,11 +49,21 @@ const PastOrderSheet = ({ onClose }) => {
   };
 
   return (
-    <BottomSheet title={t('shoppingList.pastOrder.title')} error={addOrder.error} onClose={onClose} isScrollable={false}>
+    <BottomSheet
+      title={t('shoppingList.pastOrder.title')}
+      error={addOrder.error}
+      onClose={onClose}
+      isScrollable={false}
+    >
       <PagedList
         query={query}
         renderItem={renderOrder}
-        emptyState={<EmptyState icon="package-variant-closed" title={t('shoppingList.pastOrder.none')} />}
+        emptyState={
+          <EmptyState
+            icon="package-variant-closed"
+            title={t('shoppingList.pastOrder.none')}
+          />
+        }
         style={styles.list}
       />
     </BottomSheet>

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useIsListSaving, useShoppingListQuery } from '../../../api/shoppingList';
+import {
+  useIsListSaving,
+  useShoppingListQuery,
+} from '../../../api/shoppingList';
 import ActionButton from '../../../components/view/ActionButton';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
@@ -32,24 +35,39 @@ const ShoppingListScreen = ({ navigation }) => {
 
   const header = list && (
     <Column gap="md">
-      {query.isRefetchError && <RefetchErrorNotice error={query.error} onRetry={query.refetch} />}
+      {query.isRefetchError && (
+        <RefetchErrorNotice error={query.error} onRetry={query.refetch} />
+      )}
       <AddProductActions lines={list.lines} />
       {hasLines && <ListSummary list={list} />}
     </Column>
   );
 
   const emptyState = list ? (
-    <EmptyState icon="clipboard-list-outline" title={t('shoppingList.empty.title')} message={t('shoppingList.empty.message')} />
+    <EmptyState
+      icon="clipboard-list-outline"
+      title={t('shoppingList.empty.title')}
+      message={t('shoppingList.empty.message')}
+    />
   ) : (
     <QueryFallback query={query} placeholderShape="list" />
   );
 
   const footer = hasLines && (
-    <ActionButton label={t('shoppingList.findPlan')} requiresNetwork isLoading={isSaving} onPress={() => navigation.navigate('PurchasePlan')} />
+    <ActionButton
+      label={t('shoppingList.findPlan')}
+      requiresNetwork
+      isLoading={isSaving}
+      onPress={() => navigation.navigate('PurchasePlan')}
+    />
   );
 
   return (
-    <ScreenLayout title={t('shoppingList.title')} isScrollable={false} footer={footer}>
+    <ScreenLayout
+      title={t('shoppingList.title')}
+      isScrollable={false}
+      footer={footer}
+    >
       <FlatList
         data={list?.lines}
         keyExtractor={getLineKey}

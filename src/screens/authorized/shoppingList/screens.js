@@ -1,5 +1,9 @@
-import ShoppingListScreen from './ShoppingListScreen';
 import PasteListScreen from './paste/PasteListScreen';
 import PurchasePlanScreen from './plan/PurchasePlanScreen';
+import ShoppingListScreen from './ShoppingListScreen';
 
-export default { ShoppingList: ShoppingListScreen, PasteList: PasteListScreen, PurchasePlan: PurchasePlanScreen };
+export default {
+  ShoppingList: ShoppingListScreen,
+  PasteList: PasteListScreen,
+  PurchasePlan: PurchasePlanScreen,
+};

@@ -39,34 +39,67 @@ const MatchCard = ({ row, onChange }) => {
   const status = getStatus(row);
   const isAsking = STATUS_TONES[status] === 'warning';
 
-  const selectProduct = selected => onChange({ product: selected, isSkipped: false });
+  const selectProduct = selected =>
+    onChange({ product: selected, isSkipped: false });
   const skipLine = () => onChange({ product: null, isSkipped: true });
 
   return (
     <Card gap="sm" padding="md">
       <Row>
         <Column fill>
-          <Typography color="foregroundMuted" numberOfLines={2}>{`“${match.text}”`}</Typography>
+          <Typography
+            color="foregroundMuted"
+            numberOfLines={2}
+          >{`“${match.text}”`}</Typography>
         </Column>
-        <StatusChip tone={STATUS_TONES[status]} label={t(`shoppingList.review.status.${status}`)} />
-      </Row>
-      {product && <ProductQuantity product={product} qty={qty} onChange={nextQty => onChange({ qty: nextQty })} onRemove={skipLine} />}
-      {isAsking && match.candidates.map(candidate => (
-        <ProductLineRow
-          key={candidate.id}
-          product={candidate}
-          subtitle={t('shoppingList.units', { count: qty })}
-          trailing={<Icon name="circle-outline" size={22} color="foregroundMuted" />}
-          onPress={() => selectProduct(candidate)}
+        <StatusChip
+          tone={STATUS_TONES[status]}
+          label={t(`shoppingList.review.status.${status}`)}
         />
-      ))}
+      </Row>
+      {product && (
+        <ProductQuantity
+          product={product}
+          qty={qty}
+          onChange={nextQty => onChange({ qty: nextQty })}
+          onRemove={skipLine}
+        />
+      )}
+      {isAsking &&
+        match.candidates.map(candidate => (
+          <ProductLineRow
+            key={candidate.id}
+            product={candidate}
+            subtitle={t('shoppingList.units', { count: qty })}
+            trailing={
+              <Icon name="circle-outline" size={22} color="foregroundMuted" />
+            }
+            onPress={() => selectProduct(candidate)}
+          />
+        ))}
       {!product && (
         <Row justify="space-between" wrap>
-          <LinkButton icon="magnify" label={t('shoppingList.review.search')} onPress={() => setIsSearching(true)} />
-          {isAsking && <LinkButton color="foregroundMuted" label={t('shoppingList.review.skip')} onPress={skipLine} />}
+          <LinkButton
+            icon="magnify"
+            label={t('shoppingList.review.search')}
+            onPress={() => setIsSearching(true)}
+          />
+          {isAsking && (
+            <LinkButton
+              color="foregroundMuted"
+              label={t('shoppingList.review.skip')}
+              onPress={skipLine}
+            />
+          )}
         </Row>
       )}
-      {isSearching && <ProductPickerSheet defaultText={match.description} onSelect={selectProduct} onClose={() => setIsSearching(false)} />}
+      {isSearching && (
+        <ProductPickerSheet
+          defaultText={match.description}
+          onSelect={selectProduct}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
     </Card>
   );
 };

@@ -24,10 +24,14 @@ const createRow = (match, index) => ({
 
 const createRows = matches => {
   const rows = matches.map(createRow);
-  return [...rows.filter(row => !row.product), ...rows.filter(row => row.product)];
+  return [
+    ...rows.filter(row => !row.product),
+    ...rows.filter(row => row.product),
+  ];
 };
 
-const isUnanswered = row => !row.product && !row.isSkipped && row.match.candidates.length > 0;
+const isUnanswered = row =>
+  !row.product && !row.isSkipped && row.match.candidates.length > 0;
 
 /** Shows the lines that need an answer first. Nothing is added until each of them has one. */
 const MatchReview = ({ matches, onEditText }) => {
@@ -36,11 +40,15 @@ const MatchReview = ({ matches, onEditText }) => {
   const addLines = useAddListLines();
   const [rows, setRows] = useState(() => createRows(matches));
 
-  const lines = rows.filter(row => row.product).map(row => ({ product_id: row.product.id, qty: row.qty }));
+  const lines = rows
+    .filter(row => row.product)
+    .map(row => ({ product_id: row.product.id, qty: row.qty }));
   const questionCount = rows.filter(isUnanswered).length;
 
   const changeRow = (key, changes) =>
-    setRows(previous => previous.map(row => (row.key === key ? { ...row, ...changes } : row)));
+    setRows(previous =>
+      previous.map(row => (row.key === key ? { ...row, ...changes } : row)),
+    );
 
   const handleSuccess = () => {
     showSuccessToast(t('shoppingList.added', { count: lines.length }));
@@ -50,16 +58,33 @@ const MatchReview = ({ matches, onEditText }) => {
   const header = (
     <Card>
       <Row>
-        <LabeledValue variant="price" label={t('shoppingList.review.ready')} value={lines.length} />
-        <LabeledValue variant="price" label={t('shoppingList.review.questions')} value={questionCount} color={questionCount > 0 ? 'statusWarning' : undefined} />
-        <LabeledValue variant="price" label={t('shoppingList.review.omitted')} value={rows.length - lines.length - questionCount} />
+        <LabeledValue
+          variant="price"
+          label={t('shoppingList.review.ready')}
+          value={lines.length}
+        />
+        <LabeledValue
+          variant="price"
+          label={t('shoppingList.review.questions')}
+          value={questionCount}
+          color={questionCount > 0 ? 'statusWarning' : undefined}
+        />
+        <LabeledValue
+          variant="price"
+          label={t('shoppingList.review.omitted')}
+          value={rows.length - lines.length - questionCount}
+        />
       </Row>
     </Card>
   );
 
   const footer = (
     <ActionButton
-      label={questionCount > 0 ? t('shoppingList.review.unanswered', { count: questionCount }) : t('shoppingList.review.add', { count: lines.length })}
+      label={
+        questionCount > 0
+          ? t('shoppingList.review.unanswered', { count: questionCount })
+          : t('shoppingList.review.add', { count: lines.length })
+      }
       requiresNetwork
       disabled={questionCount > 0 || lines.length === 0}
       isLoading={addLines.isPending}
@@ -70,13 +95,23 @@ const MatchReview = ({ matches, onEditText }) => {
   return (
     <ScreenLayout
       title={t('shoppingList.review.title')}
-      headerAction={<LinkButton label={t('shoppingList.review.editText')} onPress={onEditText} />}
+      headerAction={
+        <LinkButton
+          label={t('shoppingList.review.editText')}
+          onPress={onEditText}
+        />
+      }
       isScrollable={false}
       footer={footer}
     >
       <FlatList
         data={rows}
-        renderItem={({ item }) => <MatchCard row={item} onChange={changes => changeRow(item.key, changes)} />}
+        renderItem={({ item }) => (
+          <MatchCard
+            row={item}
+            onChange={changes => changeRow(item.key, changes)}
+          />
+        )}
         ListHeaderComponent={header}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

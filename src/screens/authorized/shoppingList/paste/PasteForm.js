@@ -40,23 +40,44 @@ const PasteForm = ({ text, onChangeText, matchText }) => {
   };
 
   const footer = (
-    <ActionButton label={t('shoppingList.paste.submit')} requiresNetwork isLoading={matchText.isPending} onPress={handleSubmit} />
+    <ActionButton
+      label={t('shoppingList.paste.submit')}
+      requiresNetwork
+      isLoading={matchText.isPending}
+      onPress={handleSubmit}
+    />
   );
 
   return (
-    <ScreenLayout isSurface title={t('shoppingList.paste.title')} footer={footer}>
-      <Notice icon="lightbulb-outline" title={t('shoppingList.paste.instruction')} message={t('shoppingList.paste.examples')} />
+    <ScreenLayout
+      isSurface
+      title={t('shoppingList.paste.title')}
+      footer={footer}
+    >
+      <Notice
+        icon="lightbulb-outline"
+        title={t('shoppingList.paste.instruction')}
+        message={t('shoppingList.paste.examples')}
+      />
       <TextField
         multiline
         label={t('shoppingList.paste.label')}
         value={text}
         onChangeText={handleChangeText}
-        error={inputError ?? (matchText.error ? getErrorMessage(matchText.error) : undefined)}
+        error={
+          inputError ??
+          (matchText.error ? getErrorMessage(matchText.error) : undefined)
+        }
         rows={10}
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <ActionButton variant="secondary" icon="content-paste" label={t('shoppingList.paste.fromClipboard')} onPress={handlePaste} />
+      <ActionButton
+        variant="secondary"
+        icon="content-paste"
+        label={t('shoppingList.paste.fromClipboard')}
+        onPress={handlePaste}
+      />
     </ScreenLayout>
   );
 };

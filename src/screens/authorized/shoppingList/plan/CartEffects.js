@@ -7,14 +7,30 @@ const CartEffects = ({ plan }) => {
   const { t } = useTranslation();
   const keptCount = listPlanLines(plan).filter(line => line.is_kept).length;
   const replacedLines = plan.replaced_lines.map(line =>
-    t('shoppingList.plan.replacedLine', { name: line.product.name, qty: line.qty, seller: line.seller_name }),
+    t('shoppingList.plan.replacedLine', {
+      name: line.product.name,
+      qty: line.qty,
+      seller: line.seller_name,
+    }),
   );
 
   return (
     <>
-      {keptCount > 0 && <Notice icon="cart-outline" message={t('shoppingList.plan.kept', { count: keptCount })} />}
+      {keptCount > 0 && (
+        <Notice
+          icon="cart-outline"
+          message={t('shoppingList.plan.kept', { count: keptCount })}
+        />
+      )}
       {replacedLines.length > 0 && (
-        <Notice tone="warning" icon="swap-horizontal" title={t('shoppingList.plan.replaced', { count: replacedLines.length })} message={replacedLines.join('\n')} />
+        <Notice
+          tone="warning"
+          icon="swap-horizontal"
+          title={t('shoppingList.plan.replaced', {
+            count: replacedLines.length,
+          })}
+          message={replacedLines.join('\n')}
+        />
       )}
     </>
   );

@@ -27,8 +27,14 @@ const PlanLineRow = ({ line }) => {
   return (
     <ProductLineRow
       product={line.product}
-      subtitle={line.is_kept ? `${details} · ${t('shoppingList.plan.inCart')}` : details}
-      trailing={<Typography variant="bodyStrong">{formatKurus(line.total_kurus)}</Typography>}
+      subtitle={
+        line.is_kept ? `${details} · ${t('shoppingList.plan.inCart')}` : details
+      }
+      trailing={
+        <Typography variant="bodyStrong">
+          {formatKurus(line.total_kurus)}
+        </Typography>
+      }
     />
   );
 };
@@ -38,7 +44,11 @@ const PlanSellerCard = ({ group }) => {
   const { formatKurus } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const { seller, lines } = group;
-  const details = [seller.city, t('shoppingList.productCount', { count: lines.length }), t('shoppingList.plan.shippingIncluded')];
+  const details = [
+    seller.city,
+    t('shoppingList.productCount', { count: lines.length }),
+    t('shoppingList.plan.shippingIncluded'),
+  ];
 
   return (
     <Card gap="sm" padding="md">
@@ -46,24 +56,45 @@ const PlanSellerCard = ({ group }) => {
         title={seller.name}
         subtitle={details.join(' · ')}
         leading={<Monogram name={seller.name} />}
-        trailing={<Typography variant="price">{formatKurus(group.total_kurus)}</Typography>}
+        trailing={
+          <Typography variant="price">
+            {formatKurus(group.total_kurus)}
+          </Typography>
+        }
       />
       {isExpanded && (
         <>
           <Divider />
-          {lines.map(line => <PlanLineRow key={line.offer_id} line={line} />)}
+          {lines.map(line => (
+            <PlanLineRow key={line.offer_id} line={line} />
+          ))}
           <Divider />
-          <AmountRow label={t('cart.shipping')} amountKurus={group.shipping_kurus} />
+          <AmountRow
+            label={t('cart.shipping')}
+            amountKurus={group.shipping_kurus}
+          />
         </>
       )}
       <Row>
         <Row style={styles.thumbnails}>
-          {!isExpanded && lines.slice(0, MAX_THUMBNAIL_COUNT).map(({ offer_id: offerId, product }) => (
-            <PackageIllustration key={offerId} category={product.category} form={product.form} size={40} />
-          ))}
+          {!isExpanded &&
+            lines
+              .slice(0, MAX_THUMBNAIL_COUNT)
+              .map(({ offer_id: offerId, product }) => (
+                <PackageIllustration
+                  key={offerId}
+                  category={product.category}
+                  form={product.form}
+                  size={40}
+                />
+              ))}
         </Row>
         <LinkButton
-          label={isExpanded ? t('shoppingList.plan.hideLines') : t('shoppingList.plan.showLines')}
+          label={
+            isExpanded
+              ? t('shoppingList.plan.hideLines')
+              : t('shoppingList.plan.showLines')
+          }
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
         />

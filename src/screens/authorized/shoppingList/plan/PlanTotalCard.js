@@ -9,7 +9,8 @@ import useFormatters from '../../../../hooks/useFormatters';
 const PlanTotalCard = ({ plan }) => {
   const { t } = useTranslation();
   const { formatKurus } = useFormatters();
-  const productCount = new Set(listPlanLines(plan).map(line => line.product.id)).size;
+  const productCount = new Set(listPlanLines(plan).map(line => line.product.id))
+    .size;
   const details = [
     t('shoppingList.productCount', { count: productCount }),
     t('shoppingList.plan.sellerCount', { count: plan.groups.length }),
@@ -19,14 +20,36 @@ const PlanTotalCard = ({ plan }) => {
   return (
     <Card isInverse>
       <Column gap="xs">
-        <Typography variant="caption" color="foregroundInverseMuted">{details.join(' · ')}</Typography>
-        <Typography variant="display" color="foregroundInverse">{formatKurus(plan.total_kurus)}</Typography>
+        <Typography variant="caption" color="foregroundInverseMuted">
+          {details.join(' · ')}
+        </Typography>
+        <Typography variant="display" color="foregroundInverse">
+          {formatKurus(plan.total_kurus)}
+        </Typography>
       </Column>
       {plan.saving_kurus > 0 && (
-        <Notice tone="success" icon="trending-down" title={t('shoppingList.plan.saving', { amount: formatKurus(plan.saving_kurus) })} />
+        <Notice
+          tone="success"
+          icon="trending-down"
+          title={t('shoppingList.plan.saving', {
+            amount: formatKurus(plan.saving_kurus),
+          })}
+        />
       )}
-      {plan.is_lowest && plan.saving_kurus === 0 && <Notice tone="success" icon="check-circle" message={t('shoppingList.plan.lowest')} />}
-      {!plan.is_lowest && <Notice tone="warning" icon="timer-sand" message={t('shoppingList.plan.unproven')} />}
+      {plan.is_lowest && plan.saving_kurus === 0 && (
+        <Notice
+          tone="success"
+          icon="check-circle"
+          message={t('shoppingList.plan.lowest')}
+        />
+      )}
+      {!plan.is_lowest && (
+        <Notice
+          tone="warning"
+          icon="timer-sand"
+          message={t('shoppingList.plan.unproven')}
+        />
+      )}
     </Card>
   );
 };

@@ -7,13 +7,26 @@ import ProductLineRow from '../ProductLineRow';
 
 const ShortageRow = ({ shortage }) => {
   const { t } = useTranslation();
-  const { product, listed_qty: listed, planned_qty: planned, short_dated_qty: shortDatedQty } = shortage;
+  const {
+    product,
+    listed_qty: listed,
+    planned_qty: planned,
+    short_dated_qty: shortDatedQty,
+  } = shortage;
   const reasons = [
     planned > 0 && t('shoppingList.plan.shortage.partial', { listed, planned }),
-    planned === 0 && shortDatedQty === 0 && t('shoppingList.plan.shortage.none'),
-    shortDatedQty > 0 && t('shoppingList.plan.shortage.shortDated', { count: shortDatedQty }),
+    planned === 0 &&
+      shortDatedQty === 0 &&
+      t('shoppingList.plan.shortage.none'),
+    shortDatedQty > 0 &&
+      t('shoppingList.plan.shortage.shortDated', { count: shortDatedQty }),
   ];
-  return <ProductLineRow product={product} subtitle={reasons.filter(Boolean).join('\n')} />;
+  return (
+    <ProductLineRow
+      product={product}
+      subtitle={reasons.filter(Boolean).join('\n')}
+    />
+  );
 };
 
 /** The products that the market lacks, wholly or partly. */
@@ -25,12 +38,18 @@ const ShortageCard = ({ shortages }) => {
   return (
     <Card gap="sm" padding="md">
       <ListRow
-        title={hasPartialLine ? t('shoppingList.plan.shortage.partialTitle', { count }) : t('shoppingList.plan.shortage.title', { count })}
+        title={
+          hasPartialLine
+            ? t('shoppingList.plan.shortage.partialTitle', { count })
+            : t('shoppingList.plan.shortage.title', { count })
+        }
         subtitle={t('shoppingList.plan.shortage.staysListed')}
         leading={<IconTile name="package-variant-remove" size={40} />}
       />
       <Divider />
-      {shortages.map(shortage => <ShortageRow key={shortage.product.id} shortage={shortage} />)}
+      {shortages.map(shortage => (
+        <ShortageRow key={shortage.product.id} shortage={shortage} />
+      ))}
     </Card>
   );
 };

@@ -14,14 +14,25 @@ const SurplusCard = ({ surpluses }) => {
   return (
     <Card gap="sm" padding="md">
       <ListRow
-        title={t('shoppingList.plan.surplus.title', { count: surpluses.length })}
+        title={t('shoppingList.plan.surplus.title', {
+          count: surpluses.length,
+        })}
         subtitle={t('shoppingList.plan.surplus.reason')}
         leading={<IconTile name="tag-plus-outline" tone="success" size={40} />}
       />
       <Divider />
-      {surpluses.map(({ product, listed_qty: listed, planned_qty: planned }) => (
-        <ProductLineRow key={product.id} product={product} subtitle={t('shoppingList.plan.surplus.quantities', { listed, planned })} />
-      ))}
+      {surpluses.map(
+        ({ product, listed_qty: listed, planned_qty: planned }) => (
+          <ProductLineRow
+            key={product.id}
+            product={product}
+            subtitle={t('shoppingList.plan.surplus.quantities', {
+              listed,
+              planned,
+            })}
+          />
+        ),
+      )}
     </Card>
   );
 };
