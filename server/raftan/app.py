@@ -2,7 +2,6 @@
 
 from flask import Flask, Response
 from flask_smorest import Api
-from socketio import RedisManager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from raftan.database import init_database
@@ -10,9 +9,11 @@ from raftan.discovery import import_modules
 from raftan.errors import ErrorSchema, register_error_handlers
 from raftan.extensions import limiter, mail, socketio
 from raftan.gateways import Gateways
+from raftan.redis_client import REDIS_TIMEOUT_SECONDS
 from raftan.request_logging import init_request_logging
 from raftan.settings import Settings
-from raftan.task_queue import REDIS_TIMEOUT_SECONDS, init_task_queue
+from raftan.socket_manager import SocketManager
+from raftan.task_queue import init_task_queue
 
 # Routes that accept a file raise `request.max_content_length` themselves.
 MAX_REQUEST_BYTES = 256 * 1024
@@ -93,9 +94,5 @@ def init_socketio(app: Flask, settings: Settings) -> None:
         transports=["websocket"],
         # Sockets authenticate with a token and no cookie, so the origin grants nothing.
         cors_allowed_origins="*",
-        client_manager=RedisManager(
-            settings.redis_url,
-            channel=f"{settings.redis_key_prefix}:socketio",
-            redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
-        ),
+        client_manager=SocketManager(settings),
     )

@@ -7,9 +7,11 @@ from typing import TypeVar
 from flask import Flask
 from flask.globals import app_ctx
 from sqlalchemy import Engine, Select, create_engine, event, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session, SessionTransaction, scoped_session, sessionmaker
 
 from raftan.errors import NOT_FOUND, ApiError
+from raftan.redis_client import RedisUnavailableError
 from raftan.settings import Settings
 
 Entity = TypeVar("Entity")
@@ -35,7 +37,17 @@ def init_database(app: Flask, settings: Settings) -> None:
         settings.database_url, pool_size=settings.database_pool_size, pool_pre_ping=True
     )
     session_factory.configure(bind=engine)
-    app.teardown_appcontext(lambda _: session.remove())
+    app.teardown_appcontext(remove_session)
+
+
+def remove_session(_error: BaseException | None) -> None:
+    try:
+        session.remove()
+    except OperationalError as error:
+        # Only the final rollback failed, so the response stands. The session must still leave the
+        # registry, because a later application context can have the same id.
+        logger.warning("database connection was lost before the rollback: %r", error.orig)
+        session.registry.clear()
 
 
 def with_row_lock(statement: Select[Entity]) -> Select[Entity]:
@@ -71,6 +83,8 @@ def run_after_commit_callbacks(committed_session: Session) -> None:
     for callback in committed_session.info.pop("after_commit_callbacks", []):
         try:
             callback()
+        except RedisUnavailableError:
+            continue  # `use_redis` has logged the cause once.
         except Exception:
             logger.exception("after-commit callback failed")
 

@@ -10,12 +10,12 @@ from celery import Celery, Task, shared_task
 from flask import Flask, current_app
 
 from raftan.database import call_after_commit, session
+from raftan.redis_client import REDIS_TIMEOUT_SECONDS, use_redis
 from raftan.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {}
-REDIS_TIMEOUT_SECONDS = 2
 
 
 def init_task_queue(app: Flask, settings: Settings) -> None:
@@ -29,6 +29,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,
         },
         broker_connection_max_retries=None,
@@ -61,7 +62,12 @@ def periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], Task]:
 
 def enqueue_after_commit(task: Task, *args: object) -> None:
     celery = current_app.extensions["celery"]
-    call_after_commit(lambda: celery.tasks[task.name].delay(*args))
+
+    def enqueue_task() -> None:
+        with use_redis():
+            celery.tasks[task.name].delay(*args)
+
+    call_after_commit(enqueue_task)
 
 
 def process_each(row_ids: Iterable[UUID], process_row: Callable[[UUID], object]) -> None:

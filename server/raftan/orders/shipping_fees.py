@@ -3,14 +3,11 @@
 from collections.abc import Iterable
 from contextlib import suppress
 from datetime import timedelta
-from functools import cache
 from typing import cast
-
-from redis import Redis, RedisError
 
 from raftan.app_context import get_gateways, get_settings
 from raftan.gateways.errors import GatewayRejectedError
-from raftan.task_queue import REDIS_TIMEOUT_SECONDS
+from raftan.redis_client import RedisUnavailableError, use_redis
 
 
 def get_shipping_fees(origins: Iterable[str], destination: str) -> dict[str, int]:
@@ -20,15 +17,14 @@ def get_shipping_fees(origins: Iterable[str], destination: str) -> dict[str, int
     the carrier gateway: hold no row lock.
     """
     settings = get_settings()
-    redis = get_redis_client(settings.redis_url)
     cache_keys = {
         origin: f"{settings.redis_key_prefix}:shipping_fee:{origin}:{destination}"
         for origin in origins
     }
-    fees = read_cached_fees(redis, cache_keys)
+    fees = read_cached_fees(cache_keys)
     for origin in cache_keys.keys() - fees.keys():
         fees[origin] = fetch_shipping_fee(origin, destination)
-        with suppress(RedisError):
+        with suppress(RedisUnavailableError), use_redis() as redis:
             lifetime = timedelta(minutes=settings.shipping_fee_cache_minutes)
             redis.set(cache_keys[origin], fees[origin], ex=lifetime)
     return fees
@@ -41,16 +37,12 @@ def fetch_shipping_fee(origin: str, destination: str) -> int:
     return min(quote.price_kurus for quote in quotes)
 
 
-def read_cached_fees(redis: Redis, cache_keys: dict[str, str]) -> dict[str, int]:
+def read_cached_fees(cache_keys: dict[str, str]) -> dict[str, int]:
     if not cache_keys:
         return {}
     try:
-        values = cast(list[bytes | None], redis.mget(cache_keys.values()))
-    except RedisError:
+        with use_redis() as redis:
+            values = cast(list[bytes | None], redis.mget(cache_keys.values()))
+    except RedisUnavailableError:
         return {}
     return {origin: int(value) for origin, value in zip(cache_keys, values, strict=True) if value}
-
-
-@cache
-def get_redis_client(redis_url: str) -> Redis:
-    return Redis.from_url(redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS)
