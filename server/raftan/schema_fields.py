@@ -12,6 +12,9 @@ from raftan.i18n import LocalizedText
 # PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
+# The OpenAPI schema of a response that is a file.
+FILE_SCHEMA = {"type": "string", "format": "binary"}
+
 TEXT_REQUIRED = LocalizedText(tr="Bu alanı doldurun.", en="Fill in this field.")
 
 

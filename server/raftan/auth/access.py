@@ -5,6 +5,7 @@ from functools import wraps
 from typing import Any, cast
 
 from flask import g, request
+from flask_smorest import Blueprint
 
 from raftan.auth.access_tokens import authenticate_access_token
 from raftan.errors import FORBIDDEN, UNAUTHENTICATED, ApiError
@@ -15,8 +16,9 @@ View = Callable[..., Any]
 
 
 def allow_anonymous(view: View) -> View:
-    view.access_rule = "anonymous"  # type: ignore[attr-defined]
-    return view
+    documented_view: View = Blueprint.doc(security=[])(view)
+    documented_view.access_rule = "anonymous"  # type: ignore[attr-defined]
+    return documented_view
 
 
 def create_access_rule(name: str, is_allowed: Callable[[Member], bool]) -> Callable[[View], View]:

@@ -8,6 +8,7 @@ from raftan.app_context import get_settings
 from raftan.auth.access import get_current_member, get_current_pharmacy, require_approved
 from raftan.extensions import limiter
 from raftan.i18n import get_request_language
+from raftan.schema_fields import FILE_SCHEMA
 from raftan.stock_imports import preview, publishing, schemas, template
 from raftan.stock_imports.planning import RowPlan
 from raftan.stock_imports.rows import SourceRow
@@ -55,9 +56,7 @@ def publish_rows(**fields: Any) -> publishing.ImportResult:
 
 @blueprint.get("/stock-imports/template")
 @require_approved
-@blueprint.response(
-    200, {"type": "string", "format": "binary"}, content_type=template.XLSX_CONTENT_TYPE
-)
+@blueprint.response(200, FILE_SCHEMA, content_type=template.XLSX_CONTENT_TYPE)
 def download_template() -> Response:
     """Return an empty stock table, as XLSX."""
     language = get_request_language()

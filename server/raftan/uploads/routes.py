@@ -8,8 +8,9 @@ from raftan.app_context import get_settings
 from raftan.auth.access import get_current_member, get_member_key, require_signed_in
 from raftan.extensions import limiter
 from raftan.models.uploads import Upload
+from raftan.schema_fields import FILE_SCHEMA
 from raftan.uploads.attachments import get_readable_upload
-from raftan.uploads.content import MAX_UPLOAD_BYTES
+from raftan.uploads.content import JPEG, MAX_UPLOAD_BYTES, PDF
 from raftan.uploads.schemas import UploadRequestSchema, UploadSchema
 from raftan.uploads.storage import get_file_path, store_upload
 
@@ -40,9 +41,8 @@ def create_upload(file: FileStorage) -> Upload:
 
 @blueprint.get("/uploads/<uuid:upload_id>")
 @require_signed_in
-@blueprint.response(
-    200, {"type": "string", "format": "binary"}, content_type="application/octet-stream"
-)
+@blueprint.response(200, FILE_SCHEMA, content_type=PDF)
+@blueprint.alt_response(200, schema=FILE_SCHEMA, content_type=JPEG, success=True)
 def download_upload(upload_id: UUID) -> Response:
     """Return the file to its owner, to staff, or to a party of the order that it is attached to."""
     upload = get_readable_upload(get_current_member(), upload_id)

@@ -7,6 +7,7 @@ from raftan.auth.access import get_current_pharmacy, require_approved_or_suspend
 from raftan.i18n import get_request_language
 from raftan.models.transfers import Payout
 from raftan.pagination import Page, PageQuerySchema
+from raftan.schema_fields import FILE_SCHEMA
 from raftan.wallet import balances, statements
 from raftan.wallet.schemas import StatementSchema, WalletPayoutPageSchema, WalletSchema
 from raftan.wallet.workbook import XLSX_CONTENT_TYPE, create_workbook
@@ -43,7 +44,7 @@ def get_statement(year: int, month: int) -> statements.Statement:
 
 @blueprint.get(f"{STATEMENT_PATH}/workbook")
 @require_approved_or_suspended
-@blueprint.response(200, {"type": "string", "format": "binary"}, content_type=XLSX_CONTENT_TYPE)
+@blueprint.response(200, FILE_SCHEMA, content_type=XLSX_CONTENT_TYPE)
 def download_statement(year: int, month: int) -> Response:
     """Return the statement with every order and line, as XLSX."""
     file = create_workbook(get_current_pharmacy(), date(year, month, 1), get_request_language())

@@ -102,3 +102,14 @@ def test_route_admits_only_the_callers_of_its_rule(
     refusals = {name: code for name, code in status_codes.items() if code in (401, 403)}
     forbidden_callers = set(CALLERS) - ALLOWED_CALLERS_BY_RULE[access_rule]
     assert refusals == {"anonymous": 401} | dict.fromkeys(forbidden_callers, 403)
+
+
+def test_openapi_document_declares_no_security_for_anonymous_routes():
+    document = register_api(Flask("routes", static_folder=None)).spec.to_dict()
+
+    assert {
+        path
+        for path, path_item in document["paths"].items()
+        for method, operation in path_item.items()
+        if method != "parameters" and operation.get("security") == []
+    } == ANONYMOUS_PATHS
