@@ -1,0 +1,1 @@
+"""Runs trades on a deployment of its own while it injects faults: python -m faults"""
