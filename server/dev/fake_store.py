@@ -8,7 +8,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from sqlalchemy import Column, MetaData, Table, Text, delete, select, update
+from sqlalchemy import Column, MetaData, Table, Text, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.schema import CreateSchema
 
@@ -30,6 +30,25 @@ documents = Table(
     Column("body", JSONB, nullable=False),
 )
 
+IN_COLLECTION = documents.c.collection == bindparam("collection_name")
+IS_DOCUMENT = IN_COLLECTION & (documents.c.key == bindparam("document_key"))
+BODY = bindparam("document_body", type_=JSONB)
+
+# Built once, so that the fakes add little to the figures of the benchmarks.
+LIST_DOCUMENTS = select(documents.c.body).where(IN_COLLECTION)
+GET_DOCUMENT = select(documents.c.body).where(IS_DOCUMENT)
+PUT_DOCUMENT = (
+    insert(documents)
+    .values(collection=bindparam("collection_name"), key=bindparam("document_key"), body=BODY)
+    .on_conflict_do_update(index_elements=["collection", "key"], set_={"body": BODY})
+)
+UPDATE_DOCUMENT = update(documents).where(IS_DOCUMENT).values(body=documents.c.body.concat(BODY))
+POP_DOCUMENT = delete(documents).where(IS_DOCUMENT).returning(documents.c.body)
+
+
+def bind_document(collection: str, key: object, body: Document | None = None) -> dict[str, Any]:
+    return {"collection_name": collection, "document_key": str(key), "document_body": body}
+
 
 class FakeStore:
     def __init__(self, database_url: str) -> None:
@@ -44,34 +63,23 @@ class FakeStore:
 
     def get_document(self, collection: str, key: object) -> Document | None:
         with self.engine.connect() as connection:
-            return connection.scalar(
-                select(documents.c.body).filter_by(collection=collection, key=str(key))
-            )
+            return connection.scalar(GET_DOCUMENT, bind_document(collection, key))
 
     def list_documents(self, collection: str) -> list[Document]:
         with self.engine.connect() as connection:
-            return list(
-                connection.scalars(select(documents.c.body).filter_by(collection=collection))
-            )
+            return list(connection.scalars(LIST_DOCUMENTS, {"collection_name": collection}))
 
     def put_document(self, collection: str, key: object, body: Document) -> None:
-        statement = insert(documents).values(collection=collection, key=str(key), body=body)
         with self.engine.connect() as connection:
-            connection.execute(
-                statement.on_conflict_do_update(
-                    index_elements=["collection", "key"], set_={"body": body}
-                )
-            )
+            connection.execute(PUT_DOCUMENT, bind_document(collection, key, body))
 
     def update_document(self, collection: str, key: object, **changes: Any) -> None:
-        statement = update(documents).filter_by(collection=collection, key=str(key))
         with self.engine.connect() as connection:
-            connection.execute(statement.values(body=documents.c.body.concat(changes)))
+            connection.execute(UPDATE_DOCUMENT, bind_document(collection, key, changes))
 
     def pop_document(self, collection: str, key: object) -> Document | None:
-        statement = delete(documents).filter_by(collection=collection, key=str(key))
         with self.engine.connect() as connection:
-            return connection.scalar(statement.returning(documents.c.body))
+            return connection.scalar(POP_DOCUMENT, bind_document(collection, key))
 
     def schedule_fault(self, operation: str, fault: str) -> None:
         """Fail the next call of `operation` with "rejected", "unavailable" or "timeout"."""

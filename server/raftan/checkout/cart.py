@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import RowMapping, Select, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -33,6 +33,10 @@ LOAD_OFFER = joinedload(CartLine.offer, innerjoin=True).options(
     LOAD_SELLER, joinedload(Offer.product, innerjoin=True), selectinload(Offer.tiers)
 )
 
+# The fixed order also prevents deadlocks between locking reads.
+ORDERED_LINES = select(CartLine).order_by(CartLine.added_at, CartLine.id)
+LOCK_LINES = with_row_lock(ORDERED_LINES.where(CartLine.member_id == bindparam("member_id")))
+
 # Adding to the cart is frequent, so its two statements are built once.
 OFFER_AND_OTHER_LINE_COUNT_QUERY = (
     select(
@@ -53,16 +57,15 @@ UPSERT_LINE = INSERT_LINE.on_conflict_do_update(
         for name in ("qty", "unit_price_snapshot_kurus", "qty_available_snapshot")
     },
     where=CartLine.checkout_id.is_(None),
-).returning(CartLine)
+).returning(CartLine.id, CartLine.offer_id, CartLine.qty, CartLine.unit_price_snapshot_kurus)
 
 
 def select_lines(buyer: Pharmacy) -> Select[CartLine]:
-    """Select the cart's lines. Their fixed order also prevents deadlocks between locking reads."""
-    return (
-        select(CartLine)
-        .where(CartLine.member_id == buyer.member_id)
-        .order_by(CartLine.added_at, CartLine.id)
-    )
+    return ORDERED_LINES.where(CartLine.member_id == buyer.member_id)
+
+
+def lock_lines(buyer: Pharmacy) -> Sequence[CartLine]:
+    return session.scalars(LOCK_LINES, {"member_id": buyer.member_id}).all()
 
 
 def get_cart(buyer: Pharmacy) -> Cart:
@@ -84,7 +87,7 @@ def put_line(
     qty: int,
     unit_price_kurus: int | None = None,
     qty_available: int | None = None,
-) -> CartLine:
+) -> RowMapping:
     """Set the cart's quantity of an offer, so that a repeated request changes nothing.
 
     `unit_price_kurus` and `qty_available` are what the buyer saw; they default to the offer's.
@@ -104,7 +107,8 @@ def put_line(
         "unit_price_snapshot_kurus": unit_price_kurus or get_unit_price(offer, qty),
         "qty_available_snapshot": qty_available or offer.qty_available,
     }
-    line = session.scalar(UPSERT_LINE, line_key | figures)
+    # The session would treat the parameters as a bulk insert, and rebuild the statement.
+    line = session.connection().execute(UPSERT_LINE, line_key | figures).mappings().one_or_none()
     if line is None:
         raise ApiError(errors.LINE_RESERVED)
     session.commit()

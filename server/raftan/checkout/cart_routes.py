@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from flask_smorest import Blueprint
+from sqlalchemy import RowMapping
 
 from raftan.auth.access import get_current_pharmacy, require_approved
 from raftan.checkout import cart
@@ -30,7 +31,7 @@ def get_cart() -> Cart:
 @require_approved
 @blueprint.arguments(NewCartLineSchema)
 @blueprint.response(200, SavedCartLineSchema)
-def put_cart_line(body: dict[str, Any]) -> CartLine:
+def put_cart_line(body: dict[str, Any]) -> RowMapping:
     """Put an offer in the cart. For an offer that is already there, `qty` replaces the quantity."""
     return cart.put_line(get_current_pharmacy(), **body)
 

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from raftan.app_context import get_gateways, get_settings
 from raftan.checkout import errors
-from raftan.checkout.status import lock_checkouts, mark_paid, publish_checkout_change
+from raftan.checkout.status import lock_checkout, mark_paid, publish_checkout_change
 from raftan.clock import get_current_time
 from raftan.database import get_one_or_404, session
 from raftan.errors import ApiError
@@ -83,7 +83,7 @@ def sync_attempt(attempt: PaymentAttempt) -> None:
         return
 
     # The checkout's row lock also guards its attempts.
-    [checkout] = lock_checkouts(Checkout.id == attempt.checkout_id)
+    checkout = lock_checkout(attempt.checkout_id)
     session.refresh(attempt)
     if attempt.status not in (status, PaymentAttemptStatus.SUCCEEDED):
         attempt.status = status

@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 from raftan.app_context import get_settings
 from raftan.checkout import errors
 from raftan.checkout.attempts import start_attempt
-from raftan.checkout.cart import select_lines
+from raftan.checkout.cart import lock_lines
 from raftan.checkout.cart_pricing import Cart, group_by_seller
 from raftan.checkout.checkouts import CheckoutDetail, load_detail
 from raftan.checkout.status import publish_checkout_change
@@ -86,7 +86,7 @@ def get_checkout_by_key(buyer: Pharmacy, idempotency_key: str) -> Checkout:
 
 def reserve_cart(checkout: Checkout, buyer: Pharmacy, shipping_fees: dict[str, int]) -> list[Order]:
     """Check the cart under the offers' row locks and create its orders. The caller commits."""
-    lines = session.scalars(with_row_lock(select_lines(buyer))).all()
+    lines = lock_lines(buyer)
     if not lines:
         raise ApiError(errors.CART_EMPTY)
     offers = lock_offers(line.offer_id for line in lines)

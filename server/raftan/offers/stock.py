@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from raftan.app_context import get_settings
@@ -13,24 +13,26 @@ from raftan.database import session, with_row_lock
 from raftan.models.offers import Offer, OfferStatus, PauseReason
 from raftan.offers.pricing import update_best_price
 
+# The id order prevents deadlocks between overlapping sets.
+LOCK_OFFERS = with_row_lock(
+    select(Offer)
+    .order_by(Offer.id)
+    .options(selectinload(Offer.tiers), joinedload(Offer.product, innerjoin=True))
+)
+LOCK_OFFERS_BY_ID = LOCK_OFFERS.where(Offer.id == any_(bindparam("offer_ids", type_=ARRAY(Uuid))))
+
 
 def get_earliest_sellable_expiry() -> date:
     return get_current_date() + timedelta(days=get_settings().min_shelf_life_days)
 
 
 def lock_matching_offers(condition: ColumnElement[bool]) -> Sequence[Offer]:
-    """Lock the offers in id order, which prevents deadlocks between overlapping sets."""
-    statement = (
-        select(Offer)
-        .where(condition)
-        .order_by(Offer.id)
-        .options(selectinload(Offer.tiers), joinedload(Offer.product, innerjoin=True))
-    )
-    return session.scalars(with_row_lock(statement)).all()
+    return session.scalars(LOCK_OFFERS.where(condition)).all()
 
 
 def lock_offers(offer_ids: Iterable[UUID]) -> dict[UUID, Offer]:
-    return {offer.id: offer for offer in lock_matching_offers(Offer.id.in_(list(offer_ids)))}
+    offers = session.scalars(LOCK_OFFERS_BY_ID, {"offer_ids": list(offer_ids)})
+    return {offer.id: offer for offer in offers}
 
 
 def reserve_stock(offer: Offer, qty: int) -> None:
