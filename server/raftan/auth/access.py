@@ -3,13 +3,13 @@
 from collections.abc import Callable
 from functools import wraps
 from typing import Any, cast
+from uuid import UUID
 
 from flask import g, request
 from flask_smorest import Blueprint
 
 from raftan.auth.access_tokens import authenticate_access_token
 from raftan.errors import FORBIDDEN, UNAUTHENTICATED, ApiError
-from raftan.models.auth import AuthSession
 from raftan.models.members import Member, MemberRole, MemberStatus, Pharmacy
 
 View = Callable[..., Any]
@@ -28,8 +28,7 @@ def create_access_rule(name: str, is_allowed: Callable[[Member], bool]) -> Calla
             authorization = request.authorization
             if authorization is None or authorization.type != "bearer" or not authorization.token:
                 raise ApiError(UNAUTHENTICATED)
-            g.auth_session = authenticate_access_token(authorization.token)
-            g.member = g.auth_session.member
+            g.auth_session_id, g.member = authenticate_access_token(authorization.token)
             if not is_allowed(g.member):
                 raise ApiError(FORBIDDEN)
             return view(*args, **kwargs)
@@ -56,8 +55,8 @@ require_approved_or_suspended = create_access_rule(
 require_staff = create_access_rule("staff", lambda member: member.role is MemberRole.STAFF)
 
 
-def get_current_auth_session() -> AuthSession:
-    return cast(AuthSession, g.auth_session)
+def get_auth_session_id() -> UUID:
+    return cast(UUID, g.auth_session_id)
 
 
 def get_current_member() -> Member:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import joinedload
 
 from raftan.app_context import get_settings
 from raftan.clock import get_current_time
@@ -16,10 +16,10 @@ from raftan.models.members import Member
 
 ALGORITHM = "HS256"
 
-AUTH_SESSION_QUERY = (
-    select(AuthSession)
-    .join(AuthSession.member)
-    .options(contains_eager(AuthSession.member).joinedload(Member.pharmacy))
+SESSION_MEMBER_QUERY = (
+    select(Member)
+    .join(AuthSession)
+    .options(joinedload(Member.pharmacy))
     .where(AuthSession.id == bindparam("session_id"), Member.auth_subject == bindparam("subject"))
 )
 
@@ -37,15 +37,16 @@ def create_access_token(auth_session: AuthSession) -> str:
     return jwt.encode(claims, load_signing_key(), ALGORITHM)
 
 
-def authenticate_access_token(access_token: str) -> AuthSession:
-    """Return the token's session, with the member's current role, status and pharmacy."""
+def authenticate_access_token(access_token: str) -> tuple[UUID, Member]:
+    """Return the token's session id, and its member with the current role, status and pharmacy."""
     try:
         claims = jwt.decode(access_token, load_signing_key(), [ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise ApiError(UNAUTHENTICATED) from error
-    auth_session = session.scalar(
-        AUTH_SESSION_QUERY, {"session_id": UUID(claims["sid"]), "subject": claims["sub"]}
+    session_id = UUID(claims["sid"])
+    member = session.scalar(
+        SESSION_MEMBER_QUERY, {"session_id": session_id, "subject": claims["sub"]}
     )
-    if auth_session is None:
+    if member is None:
         raise ApiError(UNAUTHENTICATED)
-    return auth_session
+    return session_id, member

@@ -1,7 +1,7 @@
 from flask_smorest import Blueprint
 
 from raftan.auth import sessions
-from raftan.auth.access import allow_anonymous, get_current_auth_session, require_signed_in
+from raftan.auth.access import allow_anonymous, get_auth_session_id, require_signed_in
 from raftan.auth.rate_limits import limit_codes_per_email, limit_codes_per_ip
 from raftan.auth.schemas import CodeRequestSchema, RefreshSchema, SessionTokensSchema, SignInSchema
 from raftan.auth.verification_codes import send_verification_code
@@ -45,4 +45,4 @@ def refresh_session(refresh_token: str) -> sessions.SessionTokens:
 @blueprint.response(204)
 def sign_out() -> None:
     """End the session, with its tokens and its socket."""
-    sessions.sign_out(get_current_auth_session())
+    sessions.sign_out(get_auth_session_id())

@@ -68,8 +68,8 @@ def refresh_session(refresh_token: str) -> SessionTokens:
     return SessionTokens(auth_session.member_id, create_access_token(auth_session), next_token)
 
 
-def sign_out(auth_session: AuthSession) -> None:
-    delete_auth_sessions(AuthSession.id == auth_session.id)
+def sign_out(auth_session_id: UUID) -> None:
+    delete_auth_sessions(AuthSession.id == auth_session_id)
     session.commit()
 
 

@@ -19,7 +19,7 @@ def accept_connection(auth: object = None) -> bool:
     if not isinstance(access_token, str):
         return False
     try:
-        session_id = authenticate_access_token(access_token).id
+        session_id, _ = authenticate_access_token(access_token)
         # The lock orders this connection before or after a concurrent sign-out.
         auth_session = get_one_or_404(with_row_lock(select(AuthSession).filter_by(id=session_id)))
     except ApiError:

@@ -14,7 +14,6 @@ from raftan.checkout.cart_schemas import (
     NewCartLineSchema,
     SavedCartLineSchema,
 )
-from raftan.models.checkout import CartLine
 
 blueprint = Blueprint("cart", __name__)
 
@@ -29,7 +28,7 @@ def get_cart() -> Cart:
 
 @blueprint.post("/cart/lines")
 @require_approved
-@blueprint.arguments(NewCartLineSchema)
+@blueprint.arguments(NewCartLineSchema())
 @blueprint.response(200, SavedCartLineSchema)
 def put_cart_line(body: dict[str, Any]) -> RowMapping:
     """Put an offer in the cart. For an offer that is already there, `qty` replaces the quantity."""

@@ -15,7 +15,7 @@ from raftan.checkout.cart_pricing import Cart, group_by_seller
 from raftan.checkout.checkouts import CheckoutDetail, load_detail
 from raftan.checkout.status import publish_checkout_change
 from raftan.clock import get_current_time
-from raftan.database import session, with_row_lock
+from raftan.database import session
 from raftan.errors import ApiError
 from raftan.gateways.errors import GatewayError
 from raftan.models.checkout import CartLine, Checkout

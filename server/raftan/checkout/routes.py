@@ -15,8 +15,8 @@ blueprint = Blueprint("checkout", __name__)
 
 @blueprint.post("/orders")
 @require_approved
-@blueprint.arguments(IdempotencyHeaderSchema, location="headers", as_kwargs=True)
-@blueprint.arguments(NewCheckoutSchema, as_kwargs=True)
+@blueprint.arguments(IdempotencyHeaderSchema(), location="headers", as_kwargs=True)
+@blueprint.arguments(NewCheckoutSchema(), as_kwargs=True)
 @blueprint.response(201, CheckoutSchema)
 def create_checkout(idempotency_key: str, total_kurus: int) -> CheckoutDetail:
     """Create one unpaid order per seller from the cart, reserve the stock and open a card page.

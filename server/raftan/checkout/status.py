@@ -31,6 +31,8 @@ LOCK_UNPAID_ORDERS = with_row_lock(
         joinedload(Order.dispute),
         joinedload(Order.seller, innerjoin=True).joinedload(Pharmacy.member, innerjoin=True),
     )
+    # The pending changes are to the checkout and its attempt, which this query does not read.
+    .execution_options(autoflush=False)
 )
 
 

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy import ColumnElement, Computed, Double, ForeignKey, Index, Integer, cast, func
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.i18n import Language
@@ -107,9 +108,15 @@ class Pharmacy(UuidModel):
         visible_statuses = (IbanChangeStatus.PENDING, IbanChangeStatus.REJECTED)
         return latest if latest and latest.status in visible_statuses else None
 
-    @property
+    @hybrid_property
     def rating_average(self) -> float | None:
         return self.rating_sum / self.rating_count if self.rating_count else None
+
+    @rating_average.inplace.expression
+    @classmethod
+    def build_rating_average(cls) -> ColumnElement[float | None]:
+        average = cast(cls.rating_sum, Double) / func.nullif(cls.rating_count, 0, type_=Integer)
+        return average.label("rating_average")
 
 
 class IbanChange(UuidModel):

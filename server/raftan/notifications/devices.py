@@ -1,5 +1,7 @@
 """Registers the installation that a session runs on."""
 
+from uuid import UUID
+
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
@@ -8,7 +10,7 @@ from raftan.database import session
 from raftan.errors import ApiError, ErrorType
 from raftan.gateways.errors import GatewayError
 from raftan.i18n import LocalizedText
-from raftan.models.auth import AuthSession
+from raftan.models.members import Member
 from raftan.models.notifications import DevicePlatform, DeviceToken
 
 PUSH_UNAVAILABLE = ErrorType(
@@ -21,14 +23,16 @@ PUSH_UNAVAILABLE = ErrorType(
 )
 
 
-def register_device(auth_session: AuthSession, token: str, platform: DevicePlatform) -> None:
+def register_device(
+    member: Member, auth_session_id: UUID, token: str, platform: DevicePlatform
+) -> None:
     """Make `token` the session's only token, taking it from the member who had it before."""
     values = {
-        "member_id": auth_session.member_id,
-        "auth_session_id": auth_session.id,
+        "member_id": member.id,
+        "auth_session_id": auth_session_id,
         "platform": platform,
     }
-    session.execute(delete(DeviceToken).filter_by(auth_session_id=auth_session.id))
+    session.execute(delete(DeviceToken).filter_by(auth_session_id=auth_session_id))
     session.execute(
         insert(DeviceToken)
         .values(token=token, **values)
@@ -36,6 +40,6 @@ def register_device(auth_session: AuthSession, token: str, platform: DevicePlatf
     )
     session.commit()
     try:
-        get_gateways().push.register_token(auth_session.member_id, token, platform)
+        get_gateways().push.register_token(member.id, token, platform)
     except GatewayError as error:
         raise ApiError(PUSH_UNAVAILABLE) from error

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from flask_smorest import Blueprint
 
-from raftan.auth.access import get_current_auth_session, get_current_member, require_signed_in
+from raftan.auth.access import get_auth_session_id, get_current_member, require_signed_in
 from raftan.models.notifications import DevicePlatform, Notification
 from raftan.notifications import devices, inbox
 from raftan.notifications.schemas import (
@@ -22,7 +22,7 @@ blueprint = Blueprint("notifications", __name__)
 @blueprint.response(204)
 def register_device(token: str, platform: DevicePlatform) -> None:
     """Register this installation for push until the session ends."""
-    devices.register_device(get_current_auth_session(), token, platform)
+    devices.register_device(get_current_member(), get_auth_session_id(), token, platform)
 
 
 @blueprint.get("/notifications")

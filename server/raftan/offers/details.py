@@ -1,37 +1,50 @@
 """One offer as a buyer sees it, and its comparison with the product's other offers."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
-from sqlalchemy.orm import aliased, joinedload, selectinload
+from sqlalchemy import Row, Select, bindparam, func, select
+from sqlalchemy.orm import Bundle, aliased, joinedload, selectinload
 
 from raftan.database import session
 from raftan.errors import NOT_FOUND, ApiError
 from raftan.models.members import Pharmacy
 from raftan.models.offers import Offer, OfferStatus, PauseReason, PriceTier
-from raftan.offers.summaries import ACTIVE_STATUS, IS_ACTIVE
+from raftan.offers.summaries import ACTIVE_STATUS, IS_ACTIVE, PRODUCT_BUNDLE
 from raftan.pagination import Page, paginate
 
 # An offer that is paused for any other reason was taken off the market by staff.
 PUBLIC_PAUSE_REASONS = (PauseReason.SELLER, PauseReason.EXPIRY, PauseReason.ORDER_CANCELLED)
 
+SELLER_BUNDLE: Bundle[Any] = Bundle(
+    "seller",
+    Pharmacy.id,
+    Pharmacy.name,
+    Pharmacy.city,
+    Pharmacy.district,
+    Pharmacy.rating_average,
+    Pharmacy.rating_count,
+)
+
 
 @dataclass
 class OfferDetail:
-    offer: Offer
+    # Built from columns, which cost a fraction of ORM instances.
+    offer: dict[str, Any]
     competing_offer_count: int
 
 
-def is_visible_to(offer: Offer, viewer: Pharmacy) -> bool:
-    if offer.seller_pharmacy_id == viewer.id:
+def is_visible_to(offer: Row[*tuple[Any, ...]], viewer: Pharmacy) -> bool:
+    if offer.seller.id == viewer.id:
         return offer.status is not OfferStatus.DELETED
     if offer.status is OfferStatus.PAUSED:
         return offer.pause_reason in PUBLIC_PAUSE_REASONS
     return offer.status in (OfferStatus.ACTIVE, OfferStatus.SOLD_OUT)
 
 
-def build_detail_query() -> Select[Offer, int]:
+def build_detail_query() -> Select[*tuple[Any, ...]]:
+    """Select one row per price tier, or one row with a null tier."""
     competitor = aliased(Offer)
     competing_offer_count = select(func.count()).where(
         competitor.product_id == Offer.product_id,
@@ -39,13 +52,24 @@ def build_detail_query() -> Select[Offer, int]:
         competitor.id != Offer.id,
     )
     return (
-        select(Offer, competing_offer_count.scalar_subquery())
-        .where(Offer.id == bindparam("offer_id"))
-        .options(
-            joinedload(Offer.product, innerjoin=True),
-            joinedload(Offer.seller, innerjoin=True),
-            joinedload(Offer.tiers),
+        select(
+            Offer.id,
+            Offer.batch,
+            Offer.expiry_date,
+            Offer.qty_available,
+            Offer.list_unit_price_kurus,
+            Offer.status,
+            Offer.pause_reason,
+            PRODUCT_BUNDLE,
+            SELLER_BUNDLE,
+            Bundle("tier", PriceTier.min_qty, PriceTier.unit_price_kurus),
+            competing_offer_count.label("competing_offer_count"),
         )
+        .join(Offer.product)
+        .join(Offer.seller)
+        .outerjoin(Offer.tiers)
+        .where(Offer.id == bindparam("offer_id"))
+        .order_by(PriceTier.min_qty)
     )
 
 
@@ -53,10 +77,15 @@ DETAIL_QUERY = build_detail_query()
 
 
 def get_offer_detail(offer_id: UUID, viewer: Pharmacy) -> OfferDetail:
-    row = session.execute(DETAIL_QUERY, {"offer_id": offer_id}).unique().one_or_none()
-    if row is None or not is_visible_to(row[0], viewer):
+    rows = session.execute(DETAIL_QUERY, {"offer_id": offer_id}).all()
+    if not rows or not is_visible_to(rows[0], viewer):
         raise ApiError(NOT_FOUND)
-    return OfferDetail(*row)
+    offer = rows[0]._asdict() | {
+        "product": rows[0].product._asdict(),
+        "seller": rows[0].seller._asdict(),
+        "tiers": [row.tier._asdict() for row in rows if row.tier.min_qty is not None],
+    }
+    return OfferDetail(offer, rows[0].competing_offer_count)
 
 
 def compare_offers(product_id: UUID, qty: int, cursor: str | None, limit: int) -> Page[Offer]:

@@ -16,6 +16,9 @@ OfferSummary = dict[str, Any]
 ACTIVE_STATUS = literal_column("'active'", Offer.status.type)
 IS_ACTIVE = Offer.status == ACTIVE_STATUS
 
+PRODUCT_BUNDLE: Bundle[Any] = Bundle(
+    "product", Product.id, Product.gtin, Product.name, Product.form, Product.category
+)
 SUMMARY_SELECT: Select[*tuple[Any, ...]] = select(
     Offer.id,
     Offer.seller_pharmacy_id,
@@ -26,7 +29,7 @@ SUMMARY_SELECT: Select[*tuple[Any, ...]] = select(
     Offer.best_min_qty,
     Offer.best_unit_price_kurus,
     Offer.best_discount_tenths,
-    Bundle("product", Product.id, Product.gtin, Product.name, Product.form, Product.category),
+    PRODUCT_BUNDLE,
 ).join(Offer.product)
 
 SUMMARIES_QUERY = SUMMARY_SELECT.where(Offer.id == any_(bindparam("ids", type_=ARRAY(Uuid))))

@@ -2,6 +2,7 @@
 
 from dataclasses import asdict
 from decimal import Decimal
+from uuid import uuid4
 
 from raftan.app_context import get_settings
 from raftan.database import session
@@ -30,6 +31,7 @@ def create_order(
     settings = get_settings()
     order_lines = [build_order_line(offer, qty) for offer, qty in lines]
     order = Order(
+        id=uuid4(),
         checkout=checkout,
         buyer=buyer,
         seller=seller,
@@ -46,7 +48,6 @@ def create_order(
     for offer, qty in lines:
         reserve_stock(offer, qty)
     session.add(order)
-    session.flush()
     publish_order_change(order)
     publish_stock_change(order)
     return order
