@@ -21,7 +21,7 @@ export const useDownloadedFile = apiFile => {
   return useQuery({
     queryKey: ['files', apiFile.path],
     queryFn: () => downloadApiFile(fileCache, apiFile),
-    staleTime: Infinity,
+    staleTime: 'static',
   });
 };
 

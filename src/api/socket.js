@@ -13,7 +13,11 @@ const RECONNECT_DELAY_MS = 5000;
 const connectWithToken = (socket, accessToken) =>
   new Promise((resolve, reject) => {
     socket.off('connect_error');
+    socket.off('disconnect');
     socket.once('connect', resolve);
+    socket.once('disconnect', reason =>
+      reject(new Error(`socket closed: reason=${reason}`)),
+    );
     // The server answered and refused the token if the socket is no longer active.
     socket.once('connect_error', error =>
       reject(Object.assign(error, { status: socket.active ? undefined : 401 })),
@@ -39,9 +43,18 @@ const maintainConnection = socket => {
     isConnecting = false;
   };
 
+  const handleNetworkChange = isOnline => {
+    if (isOnline) {
+      connect();
+    } else if (socket.connected) {
+      // A socket can take a minute to notice a lost network, and misses events meanwhile.
+      socket.disconnect();
+    }
+  };
+
   const interval = setInterval(connect, RECONNECT_DELAY_MS);
   const subscriptions = [
-    onlineManager.subscribe(connect),
+    onlineManager.subscribe(handleNetworkChange),
     focusManager.subscribe(connect),
   ];
   connect();
