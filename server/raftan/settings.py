@@ -76,6 +76,10 @@ class Settings(BaseSettings):
     confirm_reminder_days: int = 5
     auto_confirm_days: int = 7
 
+    # Order documents
+    max_pick_list_line_count: int = Field(default=1000, ge=1)
+    pdf_rate_limit_per_member: str = "30 per minute"
+
     # Payouts and refunds
     payout_delay_business_days: int = 1
     transfer_max_attempts: int = 8

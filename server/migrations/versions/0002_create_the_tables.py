@@ -1326,6 +1326,17 @@ def upgrade() -> None:
         op.f("ix_dispute_photos_upload_id"), "dispute_photos", ["upload_id"], unique=False
     )
     op.create_table(
+        "invoices",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_invoices_order_id")),
+        sa.ForeignKeyConstraint(
+            ["upload_id"], ["uploads.id"], name=op.f("fk_invoices_upload_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("upload_id", name=op.f("uq_invoices_upload_id")),
+    )
+    op.create_table(
         "support_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1364,6 +1375,7 @@ def downgrade() -> None:
         op.f("ix_support_messages_thread_id_sequence_number"), table_name="support_messages"
     )
     op.drop_table("support_messages")
+    op.drop_table("invoices")
     op.drop_index(op.f("ix_dispute_photos_upload_id"), table_name="dispute_photos")
     op.drop_table("dispute_photos")
     op.drop_table("dispute_lines")

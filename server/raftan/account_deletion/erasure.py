@@ -16,6 +16,7 @@ from raftan.members.accounts import lock_account
 from raftan.models.auth import AuthSession, VerificationCode
 from raftan.models.checkout import CartLine
 from raftan.models.disputes import Dispute
+from raftan.models.invoices import Invoice
 from raftan.models.members import IbanChange, Member, MemberStatus, Pharmacy
 from raftan.models.notifications import DeviceToken, Notification
 from raftan.models.offers import Offer, OfferStatus
@@ -61,7 +62,9 @@ def delete_account(member: Member) -> None:
 
     delete_staff_notifications(member)
     delete_owned_rows(MEMBER_OWNER_COLUMNS, member.id)
-    delete_uploads(Upload.owner_id == member.id)
+    # An invoice is the buyer's financial record.
+    is_invoice = select(Invoice).where(Invoice.upload_id == Upload.id).exists()
+    delete_uploads((Upload.owner_id == member.id) & ~is_invoice)
     delete_auth_sessions(AuthSession.member_id == member.id)
     session.execute(delete(VerificationCode).filter_by(email=member.email))
     member.email = member.reject_reason = None

@@ -8,6 +8,7 @@ import home from './home.json';
 import listings from './listings.json';
 import notifications from './notifications.json';
 import offers from './offers.json';
+import orderDocuments from './orderDocuments.json';
 import orders from './orders.json';
 import profile from './profile.json';
 import search from './search.json';
@@ -30,6 +31,7 @@ export default {
   listings,
   notifications,
   offers,
+  orderDocuments,
   orders,
   profile,
   search,

@@ -5,6 +5,7 @@ import Card from '../../../components/view/Card';
 import QueryContent from '../../../components/view/QueryContent';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import { formatOrderNumber } from '../../../utils/text';
+import OrderDocumentsCard from '../orderDocuments/OrderDocumentsCard';
 import AcceptDisputeSheet from './AcceptDisputeSheet';
 import CancelOrderSheet from './CancelOrderSheet';
 import ConfirmReceiptSheet from './ConfirmReceiptSheet';
@@ -73,6 +74,7 @@ const OrderDetail = ({ navigation, orderId }) => {
             </Card>
             <OrderAmountsCard order={order} />
             <CounterpartyCard order={order} />
+            <OrderDocumentsCard order={order} />
           </>
         )}
       </QueryContent>

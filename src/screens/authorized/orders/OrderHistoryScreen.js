@@ -6,6 +6,7 @@ import LinkButton from '../../../components/view/LinkButton';
 import PagedList from '../../../components/view/PagedList';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import SegmentedTabs from '../../../components/view/SegmentedTabs';
+import PickListCard from '../orderDocuments/PickListCard';
 import OrderStatusFilter from './OrderStatusFilter';
 import OrderSummaryCard from './OrderSummaryCard';
 
@@ -18,6 +19,11 @@ const OrderHistoryScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { side = 'buying', status } = route.params ?? {};
   const query = useOrdersQuery(side, status);
+  const hasSaleToShip =
+    side === 'selling' &&
+    query.data?.pages.some(page =>
+      page.items.some(order => order.status === 'paid'),
+    );
   // A suspended member has no tabs to go to.
   const canTrade = useMember().status === 'approved';
 
@@ -81,6 +87,7 @@ const OrderHistoryScreen = ({ navigation, route }) => {
       <PagedList
         key={`${side}:${status}`}
         query={query}
+        header={hasSaleToShip && <PickListCard />}
         renderItem={renderOrder}
         emptyState={emptyState}
         placeholderShape="productList"

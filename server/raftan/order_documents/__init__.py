@@ -1,0 +1,1 @@
+"""Packing slips, the pick list, and the invoices that sellers attach."""
