@@ -5,6 +5,9 @@ import { getApiUrl } from './transport';
 
 /** @typedef {{ path: string, name: string, type: string }} ApiFile A route that returns a file. */
 
+export const XLSX_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 const downloadApiFile = (fileCache, { path, name, type }) =>
   callWithAccessToken(accessToken =>
     fileCache.downloadFile({

@@ -10,7 +10,7 @@ import {
 /** @typedef {import('./schema').components['schemas']['Listing']} Listing */
 /** @typedef {import('./schema').components['schemas']['BulkResult']} BulkResult */
 
-const AFFECTED_RESOURCES = ['listings', 'offers', 'home'];
+export const LISTING_RESOURCES = ['listings', 'offers', 'home'];
 
 /** @returns {Promise<Listing>} */
 const saveListing = ({ offerId, ...body }) =>
@@ -26,7 +26,7 @@ const changeStatuses = body =>
 const changePrices = body => httpClient.post('/listings/price-changes', body);
 
 const useListingMutation = (mutationFn, options) =>
-  useApiMutation({ mutationFn, invalidates: AFFECTED_RESOURCES, ...options });
+  useApiMutation({ mutationFn, invalidates: LISTING_RESOURCES, ...options });
 
 /** `filter` is `{ q, status }`. The results of a text search are not stored for offline use. */
 export const useListingsQuery = filter =>

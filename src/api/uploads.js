@@ -20,6 +20,17 @@ export const getUploadFile = upload => ({
   type: upload.content_type,
 });
 
+/** Sends a LocalFile as the multipart field `file`. */
+export const postFile = (url, file, config) => {
+  const body = new FormData();
+  body.append('file', file.formDataPart);
+  return httpClient.post(url, body, {
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    ...config,
+  });
+};
+
 /** `mutate({ file, signal })` sends a LocalFile and resolves to an Upload. `progress` is 0 to 1. */
 export const useCreateUpload = () => {
   const [progress, setProgress] = useState(0);
@@ -27,11 +38,7 @@ export const useCreateUpload = () => {
     mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: ({ file, signal }) => {
       setProgress(0);
-      const body = new FormData();
-      body.append('file', file.formDataPart);
-      return httpClient.post('/uploads', body, {
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_TIMEOUT_MS,
+      return postFile('/uploads', file, {
         signal,
         onUploadProgress: event => setProgress(event.progress ?? 0),
       });

@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { XLSX_TYPE } from './files';
 import httpClient from './httpClient';
 import { PERSISTED, usePagedQuery } from './queries';
 
 /** @typedef {import('./schema').components['schemas']['Wallet']} Wallet */
 /** @typedef {import('./schema').components['schemas']['Statement']} Statement */
-
-const XLSX_TYPE =
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const fetchWalletPage = async ({ pageParam: cursor, signal }) => {
   if (cursor) {

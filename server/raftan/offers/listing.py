@@ -7,6 +7,8 @@ its tiers and product loaded. A refusal is an ApiError, raised before anything i
 from dataclasses import asdict, replace
 from datetime import date
 
+from sqlalchemy.orm.attributes import instance_state, set_committed_value
+
 from raftan.catalog.restrictions import PRODUCT_RESTRICTED
 from raftan.clock import get_current_time
 from raftan.errors import ApiError
@@ -139,6 +141,10 @@ def apply_terms(offer: Offer, terms: ListingTerms, today: date) -> None:
 
 def replace_tiers(offer: Offer, tiers: tuple[Tier, ...]) -> None:
     """Reuse the row of each `min_qty` that remains, so that an unchanged tier is not written."""
+    if instance_state(offer).transient:
+        # `insertion` reads only the values, and ORM instances would double an import's time.
+        set_committed_value(offer, "tiers", tiers)
+        return
     rows_by_min_qty = {row.min_qty: row for row in offer.tiers}
     rows = []
     for tier in tiers:

@@ -14,6 +14,7 @@ import { showSuccessToast } from '../../../components/view/ToastHost';
 import Typography from '../../../components/view/Typography';
 import useIsOnline from '../../../hooks/useIsOnline';
 import { palette } from '../../../styles/theme';
+import useRequestNotificationPermission from '../notifications/useRequestNotificationPermission';
 import showSavedToast from './showSavedToast';
 
 const MenuRow = ({ icon, label, color, disabled, isLoading, onPress }) => {
@@ -46,6 +47,7 @@ const ListingMenuSheet = ({ listing, onClose }) => {
   const [isDeleting, setIsDeleting] = useState(false);
   const saveListing = useSaveListing({ meta: INLINE_ERROR });
   const deleteListing = useDeleteListing();
+  const requestNotificationPermission = useRequestNotificationPermission();
   const statusAction = getStatusAction(listing);
 
   const openScreen = screenName => {
@@ -60,6 +62,9 @@ const ListingMenuSheet = ({ listing, onClose }) => {
         onSuccess: savedListing => {
           onClose();
           showSavedToast(savedListing);
+          if (statusAction.status === 'active') {
+            requestNotificationPermission();
+          }
         },
       },
     );

@@ -54,6 +54,11 @@ const SellingScreen = ({ navigation }) => {
             navigation.navigate('ListingEditor', { shouldScan: true })
           }
         />
+        <SellingShortcut
+          icon="file-table-outline"
+          label={t('stockImport.title')}
+          onPress={() => navigation.navigate('StockImport')}
+        />
       </Row>
       {!hasNoListings && (
         <Column>

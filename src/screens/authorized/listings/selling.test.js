@@ -13,8 +13,9 @@ const openSellingTab = listings => {
 
 const selectListing = async listing => {
   api.reply('GET /listings', buildListingPage([listing]));
-  await renderApp({ screenName: 'ListingSelection' });
+  const adapters = await renderApp({ screenName: 'ListingSelection' });
   fireEvent.press(await screen.findByRole('checkbox'));
+  return adapters;
 };
 
 test('a seller without listings is invited to create one', async () => {
@@ -64,4 +65,35 @@ test('a bulk action lists what it skipped, with the reason', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Uygula' }));
 
   expect(await screen.findByText('Taban fiyat.')).toBeVisible();
+});
+
+test('publishing a draft from its menu asks for the notification permission', async () => {
+  api.reply('PATCH /offers/{offer_id}', buildListing());
+  const { notifications } = await openSellingTab([
+    buildListing({ status: 'draft' }),
+  ]);
+  fireEvent.press(await screen.findByRole('button', { name: /^İşlemler/ }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Yayınla' }));
+
+  await waitFor(() =>
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1),
+  );
+});
+
+test('resuming several listings asks for the notification permission', async () => {
+  api.reply('POST /listings/status-changes', {
+    applied_count: 1,
+    refusals: [],
+  });
+  const { notifications } = await selectListing(
+    buildListing({ status: 'paused' }),
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Yayına al' }));
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Yayına al' }).pop());
+
+  await waitFor(() =>
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1),
+  );
 });

@@ -1,1 +1,3 @@
-export default {};
+import StockImportScreen from './StockImportScreen';
+
+export default { StockImport: StockImportScreen };

@@ -11,7 +11,7 @@ import FormattingField from './FormattingField';
 import { EMPTY_TIER, parseTerms } from './listingValues';
 import PriceField from './PriceField';
 
-const MAX_TIER_COUNT = 5;
+export const MAX_TIER_COUNT = 5;
 
 const TierFields = ({ control }) => {
   const { t } = useTranslation();

@@ -1,11 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useChangeListingStatuses } from '../../../../api/listings';
 import ConfirmationSheet from '../../../../components/modals/ConfirmationSheet';
+import useRequestNotificationPermission from '../../notifications/useRequestNotificationPermission';
 
 /** `action` is "pause", "resume" or "delete". */
 const StatusChangeSheet = ({ action, offerIds, onResult, onClose }) => {
   const { t } = useTranslation();
   const mutation = useChangeListingStatuses();
+  const requestNotificationPermission = useRequestNotificationPermission();
+
+  const handleSuccess = result => {
+    onResult(result);
+    if (action === 'resume' && result.applied_count > 0) {
+      requestNotificationPermission();
+    }
+  };
 
   return (
     <ConfirmationSheet
@@ -19,7 +28,7 @@ const StatusChangeSheet = ({ action, offerIds, onResult, onClose }) => {
       onConfirm={() =>
         mutation.mutate(
           { offer_ids: offerIds, action },
-          { onSuccess: onResult },
+          { onSuccess: handleSuccess },
         )
       }
       onClose={onClose}

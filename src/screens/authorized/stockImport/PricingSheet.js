@@ -1,0 +1,94 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ToggleRow from '../../../components/form/ToggleRow';
+import BottomSheet from '../../../components/modals/BottomSheet';
+import ActionButton from '../../../components/view/ActionButton';
+import Typography from '../../../components/view/Typography';
+import useValidatedForm from '../../../hooks/useValidatedForm';
+import ExpiryStepFields from '../listings/editor/ExpiryStepFields';
+import FieldRows from '../listings/editor/FieldRows';
+import FormattingField from '../listings/editor/FormattingField';
+import { MAX_TIER_COUNT } from '../listings/editor/TierFields';
+import {
+  createPricingSchema,
+  formatPricing,
+  parsePricing,
+} from './pricingForm';
+
+const EMPTY_TIER = { min_qty: '', discount_percent: '' };
+
+const PricingSheet = ({ pricing, onChange, onClose }) => {
+  const { t } = useTranslation();
+  const form = useValidatedForm(createPricingSchema(t), formatPricing(pricing));
+  const { control } = form;
+  const { field: expiryToggle } = useController({
+    control,
+    name: 'expiry_pricing.is_enabled',
+  });
+
+  const handleApply = form.handleSubmit(values => {
+    onChange(parsePricing(values));
+    onClose();
+  });
+
+  const renderTierFields = index =>
+    Object.keys(EMPTY_TIER).map(key => (
+      <FormattingField
+        key={key}
+        fill
+        hidesMessage
+        control={control}
+        name={`tiers.${index}.${key}`}
+        label={t(`stockImport.pricing.fields.${key}`)}
+        aria-label={t(`stockImport.pricing.fieldsOfTier.${key}`, {
+          number: index + 1,
+        })}
+        inputMode="numeric"
+      />
+    ));
+
+  return (
+    <BottomSheet
+      title={t('stockImport.pricing.title')}
+      onClose={onClose}
+      footer={
+        <ActionButton label={t('stockImport.apply')} onPress={handleApply} />
+      }
+    >
+      <Typography color="foregroundMuted">
+        {t('stockImport.pricing.message')}
+      </Typography>
+      <FieldRows
+        control={control}
+        name="tiers"
+        maxCount={MAX_TIER_COUNT}
+        emptyRow={EMPTY_TIER}
+        addLabel={t('listings.tiers.add')}
+        getRemoveLabel={index =>
+          t('listings.tiers.remove', { number: index + 1 })
+        }
+        renderFields={renderTierFields}
+      />
+      <ToggleRow
+        label={t('listings.expiryPricing.toggle')}
+        description={t('listings.expiryPricing.description')}
+        value={expiryToggle.value}
+        onChange={expiryToggle.onChange}
+      />
+      {expiryToggle.value && (
+        <>
+          <ExpiryStepFields control={control} name="expiry_pricing.steps" />
+          <FormattingField
+            control={control}
+            name="expiry_pricing.min_price_percent"
+            label={t('stockImport.pricing.minimum')}
+            hint={t('stockImport.pricing.minimumHint')}
+            inputMode="numeric"
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+};
+
+export default PricingSheet;

@@ -1,0 +1,166 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildAmbiguousRow,
+  buildImportPreview,
+  buildImportResult,
+  buildImportRow,
+} from '../../../../test/factories/stockImport';
+import api, { createErrorBody } from '../../../../test/inMemoryApi';
+import { renderApp } from '../../../../test/renderApp';
+
+const FILE_ROUTE = 'POST /stock-imports/file-previews';
+const ROWS_ROUTE = 'POST /stock-imports/row-previews';
+const PUBLISH_ROUTE = 'POST /stock-imports';
+
+const pressButton = async name =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+const pickFile = async (size = 1000) => {
+  const adapters = await renderApp({ screenName: 'StockImport' });
+  adapters.filePicker.pickDocument.mockResolvedValue({
+    name: 'stok.csv',
+    size,
+    formDataPart: 'content',
+  });
+  await pressButton('Dosya seç');
+  return adapters;
+};
+
+const openPreview = (rows, fields) => {
+  api.reply(FILE_ROUTE, buildImportPreview(rows, fields));
+  return pickFile();
+};
+
+const publishPreview = async result => {
+  api.reply(PUBLISH_ROUTE, buildImportResult(result));
+  await pressButton(/ilanı yayınla/);
+  await pressButton('Yayınla');
+};
+
+const waitForRequest = async route => {
+  await waitFor(() => expect(api.listRequests(route)).toHaveLength(1));
+  return api.listRequests(route)[0];
+};
+
+test('a file over 10 MB is refused without being sent', async () => {
+  await pickFile(10 * 1024 * 1024 + 1);
+
+  expect(await screen.findByText(/10 MB’tan büyük/)).toBeVisible();
+  expect(api.listRequests(FILE_ROUTE)).toEqual([]);
+});
+
+test('a refused file shows the cause', async () => {
+  api.reply(FILE_ROUTE, createErrorBody('not_a_table', 'Tablo yok.'), 422);
+
+  await pickFile();
+
+  expect(await screen.findByText('Tablo yok.')).toBeVisible();
+});
+
+test('a preview of 10,000 rows draws only the first ones', async () => {
+  await openPreview(
+    Array.from({ length: 10000 }, (_, index) =>
+      buildImportRow({ number: index + 2 }),
+    ),
+  );
+
+  await screen.findByText('10.000 ilanı yayınla');
+
+  expect(screen.getAllByText(/^40 adet/).length).toBeLessThan(50);
+});
+
+test('an update shows the stock before and after', async () => {
+  const offer = {
+    status: 'active',
+    qty_available: 55,
+    list_unit_price_kurus: 10000,
+  };
+
+  await openPreview([
+    buildImportRow({ status: 'update', existing_offer: offer }),
+  ]);
+
+  expect(await screen.findByText(/^55 → 40 adet/)).toBeVisible();
+});
+
+test('a missing column is asked for at once', async () => {
+  await openPreview([buildAmbiguousRow()], { mapping: { gtin: 0 } });
+
+  expect(await screen.findByText(/hangi sütunda olduğunu/)).toBeVisible();
+});
+
+test('a correction is checked with the other rows of its barcode alone', async () => {
+  await openPreview([
+    buildAmbiguousRow(),
+    buildImportRow({ number: 3 }),
+    buildImportRow({ number: 4, gtin: '08699999000027' }),
+  ]);
+  await pressButton(/hangi fiyat/);
+  fireEvent.press(screen.getByRole('radio', { name: '₺1.250,00' }));
+
+  await pressButton('Uygula');
+
+  expect((await waitForRequest(ROWS_ROUTE)).body.rows).toMatchObject([
+    { number: 2, cells: { price: '1250.00' } },
+    { number: 3 },
+  ]);
+});
+
+test('a row that is left out leaves the preview', async () => {
+  await openPreview([buildAmbiguousRow()]);
+  await pressButton(/hangi fiyat/);
+
+  await pressButton('Listeden çıkar');
+
+  expect(await screen.findByText(/Satır kalmadı/)).toBeVisible();
+});
+
+test('tiers out of order are not applied', async () => {
+  await openPreview([buildImportRow()]);
+  await pressButton('Değiştir');
+  fireEvent.changeText(screen.getByLabelText('2. kademe indirim'), '5');
+
+  await pressButton('Uygula');
+
+  expect(await screen.findByText(/önceki kademeden az olamaz/)).toBeVisible();
+});
+
+test('only ready rows are published, with their previewed shipped quantity', async () => {
+  await openPreview([
+    buildAmbiguousRow(),
+    buildImportRow({ number: 3, shipped_qty: 7 }),
+  ]);
+
+  await publishPreview();
+
+  expect((await waitForRequest(PUBLISH_ROUTE)).body.rows).toMatchObject([
+    { number: 3, shipped_qty: 7 },
+  ]);
+});
+
+test('new products need a category and a VAT rate', async () => {
+  await openPreview([buildImportRow({ product_name: null })]);
+
+  await publishPreview();
+
+  expect(await screen.findAllByText('Bir seçim yapın.')).toHaveLength(2);
+});
+
+test('publishing asks for the notification permission', async () => {
+  const { notifications } = await openPreview([buildImportRow()]);
+
+  await publishPreview();
+
+  await waitFor(() =>
+    expect(notifications.requestPermission).toHaveBeenCalledTimes(1),
+  );
+});
+
+test('rows that were not imported can be corrected afterwards', async () => {
+  await openPreview([buildAmbiguousRow(), buildImportRow({ number: 3 })]);
+  await publishPreview();
+
+  await pressButton('Satırları gör');
+
+  expect(await screen.findByText(/^1 satır ·/)).toBeVisible();
+});
