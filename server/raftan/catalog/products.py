@@ -1,7 +1,7 @@
 """Products that members add to the catalog."""
 
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
@@ -26,7 +26,7 @@ class NewProduct:
 def create_missing_products(creator: Member, new_products: Sequence[NewProduct]) -> None:
     """Add each unknown GTIN as a pending product; a known GTIN is unchanged. The caller commits."""
     rows = [
-        {**asdict(new_product), "created_by": creator.id}
+        {**vars(new_product), "created_by": creator.id}
         for new_product in sorted(new_products, key=lambda new_product: new_product.gtin)
     ]
     statement = insert(Product).on_conflict_do_nothing(index_elements=[Product.gtin])

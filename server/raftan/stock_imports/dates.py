@@ -20,7 +20,7 @@ MONTH_NUMBERS = {
 
 TIME_OF_DAY = re.compile(r"(,? |T)\d\d?:\d\d.*$")
 TOKEN = re.compile(r"[0-9]+|[^\W\d]+")
-DAY_AND_MONTH = re.compile(r"(\d\d?)[./ -](\d\d?)[./ -](\d{4}|\d\d)(?!\d)", re.ASCII)
+DAY_AND_MONTH = re.compile(r"(\d\d?)[/ -](\d\d?)[/ -](\d{4}|\d\d)(?!\d)", re.ASCII)
 DAY, MONTH, YEAR = r"(?P<day>\d\d?)", r"(?P<month>\d\d?)", r"(?P<year>(?:19|20)?\d\d)"
 FULL_YEAR = r"(?P<year>(?:19|20)\d\d)"
 MONTH_NAME = r"(?P<month>[a-z]+)"
@@ -77,6 +77,7 @@ def apply_column_order(texts: Iterable[str]) -> list[str]:
     """Rewrite a column's dates as day.month.year, if those with a day above 12 agree on an order.
 
     "03/04/2031" alone is ambiguous, but not in a column that also holds "31/03/2031".
+    Dates with dots are left alone, so that one mistyped month cannot reverse them all.
     """
     matches = [(text, DAY_AND_MONTH.match(text)) for text in texts]
     is_day_first = any(match and int(match[1]) > 12 >= int(match[2]) for _, match in matches)

@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {
   buildListing,
   buildListingPage,
@@ -91,7 +96,12 @@ test('resuming several listings asks for the notification permission', async () 
   );
   fireEvent.press(screen.getByRole('button', { name: 'Yayına al' }));
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Yayına al' }).pop());
+  fireEvent.press(
+    within(screen.getByLabelText('1 ilan yayına alınsın mı?')).getByRole(
+      'button',
+      { name: 'Yayına al' },
+    ),
+  );
 
   await waitFor(() =>
     expect(notifications.requestPermission).toHaveBeenCalledTimes(1),

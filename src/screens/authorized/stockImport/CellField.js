@@ -26,7 +26,8 @@ const CellField = ({ name, row, text, hint, fill, onChange }) => {
 
   const formatReading = reading => {
     if (name === 'expiry') {
-      return formatDate(parseExpiry(reading), 'dayAndYear');
+      const date = parseExpiry(reading);
+      return date ? formatDate(date, 'dayAndYear') : reading;
     }
     return name === 'price' ? formatKurus(parseKurus(reading)) : reading;
   };

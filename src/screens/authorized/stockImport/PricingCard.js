@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Card from '../../../components/view/Card';
 import LinkButton from '../../../components/view/LinkButton';
 import SectionHeading from '../../../components/view/SectionHeading';
-import { spacing } from '../../../styles/theme';
 import PricingChips from './PricingChips';
 
 const PricingCard = ({ pricing, onEdit }) => {
   const { t } = useTranslation();
 
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs">
       <SectionHeading
         title={t('stockImport.pricing.title')}
         action={
@@ -21,9 +19,5 @@ const PricingCard = ({ pricing, onEdit }) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
-});
 
 export default PricingCard;

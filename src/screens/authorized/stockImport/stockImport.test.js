@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAmbiguousRow,
   buildImportPreview,
@@ -22,7 +22,8 @@ const pickFile = async (size = 1000) => {
     size,
     formDataPart: 'content',
   });
-  await pressButton('Dosya seç');
+  const button = await screen.findByRole('button', { name: 'Dosya seç' });
+  await act(async () => fireEvent.press(button));
   return adapters;
 };
 
