@@ -7,10 +7,10 @@ from sqlalchemy import or_, select
 from raftan.checkout.payment_results import UNRESOLVED_STATUSES, sync_attempts
 from raftan.checkout.status import IS_OPEN, lock_checkouts, mark_cancelled
 from raftan.database import session
-from raftan.models.catalog import Product
+from raftan.models.catalog import ProductReviewStatus
 from raftan.models.checkout import Checkout
 from raftan.models.members import Pharmacy
-from raftan.models.orders import Order, OrderActor
+from raftan.models.orders import Order, OrderActor, OrderLine
 
 
 def cancel_unless_paid(checkout_id: UUID, actor: OrderActor = OrderActor.SYSTEM) -> None:
@@ -33,9 +33,10 @@ def cancel_pharmacy_checkouts(pharmacy: Pharmacy) -> None:
     mark_cancelled(lock_checkouts(IS_OPEN, has_order.exists()), OrderActor.STAFF)
 
 
-def cancel_product_checkouts(product: Product) -> None:
-    """Like `cancel_pharmacy_checkouts`, for the open checkouts that contain `product`."""
+def cancel_restricted_checkouts() -> None:
+    """Like `cancel_pharmacy_checkouts`, for the open checkouts with a restricted product."""
+    is_restricted = OrderLine.product.has(review_status=ProductReviewStatus.RESTRICTED)
     has_order = select(Order.id).where(
-        Order.checkout_id == Checkout.id, Order.lines.any(product_id=product.id)
+        Order.checkout_id == Checkout.id, Order.lines.any(is_restricted)
     )
     mark_cancelled(lock_checkouts(IS_OPEN, has_order.exists()), OrderActor.STAFF)

@@ -66,11 +66,7 @@ def lock_offers_and_products(condition: ColumnElement[bool]) -> Sequence[Offer]:
     return lock_matching_offers(condition)
 
 
-def withdraw_product_offers(product: Product) -> None:
-    withdraw_offers_of_products([product.id])
-
-
-def withdraw_offers_of_products(product_ids: Sequence[UUID]) -> int:
+def withdraw_product_offers(product_ids: Sequence[UUID]) -> int:
     """Pause the offers of products that were restricted, and return their count."""
     # One array parameter, since a statement takes at most 65,535 parameters.
     is_restricted = Offer.product_id == any_(literal(list(product_ids), ARRAY(Uuid)))

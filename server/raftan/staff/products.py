@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 
 from raftan.catalog.search import search_products
-from raftan.checkout.cancellation import cancel_product_checkouts
+from raftan.checkout.cancellation import cancel_restricted_checkouts
 from raftan.database import get_one_or_404, session, with_row_lock
 from raftan.errors import ALREADY_DECIDED, VALIDATION_FAILED, ApiError
 from raftan.models.catalog import Product, ProductCategory, ProductForm, ProductReviewStatus
@@ -115,10 +115,19 @@ def approve_product(staff: Member, product_id: UUID, version: str, reason: str |
 def restrict_product(staff: Member, product_id: UUID, version: str, reason: str) -> None:
     product = lock_product_for_status(product_id, version, ProductReviewStatus.RESTRICTED)
     product.review_status = ProductReviewStatus.RESTRICTED
-    cancel_product_checkouts(product)
-    withdraw_product_offers(product)
     record_product_decision(staff, StaffAction.RESTRICT_PRODUCT, product, reason)
+    commit_restrictions([product.id])
+
+
+def commit_restrictions(product_ids: Sequence[UUID]) -> int:
+    """Stop the sale of newly restricted products, and return the count of withdrawn offers."""
+    offer_count = withdraw_product_offers(product_ids)
+    # Checkouts are cancelled in a second transaction, which also sees those that held an offer's
+    # row lock during the first.
     session.commit()
+    cancel_restricted_checkouts()
+    session.commit()
+    return offer_count
 
 
 def lock_product(product_id: UUID) -> Product:

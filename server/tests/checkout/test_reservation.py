@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.factories import OfferFactory, PharmacyFactory
-from raftan.checkout.cancellation import cancel_pharmacy_checkouts, cancel_product_checkouts
+from raftan.checkout.cancellation import cancel_pharmacy_checkouts, cancel_restricted_checkouts
 from raftan.checkout.tasks import expire_reservations
 from raftan.clock import get_current_date
 from raftan.database import session
@@ -237,10 +237,11 @@ def test_cancelling_a_buyer_leaves_other_checkouts_open(create_client, offer, bu
     assert sorted(list_order_statuses()) == ["awaiting_payment", "cancelled"]
 
 
-def test_cancelling_a_product_cancels_only_its_checkouts(create_client, offer, checkout):
+def test_only_checkouts_with_a_restricted_product_are_cancelled(create_client, offer, checkout):
     open_checkout(create_client(PharmacyFactory().member), OfferFactory())
+    update_row(offer.product, review_status="restricted")
 
-    cancel_product_checkouts(offer.product)
+    cancel_restricted_checkouts()
     session.commit()
 
     assert sorted(list_order_statuses()) == ["awaiting_payment", "cancelled"]

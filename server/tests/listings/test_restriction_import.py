@@ -1,8 +1,10 @@
 import pytest
 
 from dev.factories import OfferFactory, ProductFactory
+from dev.order_factories import create_order_with_status
 from raftan.catalog.barcode_list import BarcodeListError, parse_barcode_list
 from raftan.models.offers import Offer, OfferStatus, PauseReason
+from tests.support.checkout import add_to_cart, list_order_statuses, submit_cart
 from tests.support.database import list_rows, reload_row, run_concurrently
 from tests.support.listings import build_new_product
 
@@ -37,6 +39,15 @@ def test_import_withdraws_existing_offers(import_file):
     import_file()
 
     assert reload_row(offer).pause_reason is PauseReason.PRODUCT_RESTRICTED
+
+
+def test_import_cancels_unpaid_orders(import_file):
+    offer = OfferFactory(product__gtin="08699999000010")
+    order = create_order_with_status("awaiting_payment", offer=offer)
+
+    import_file()
+
+    assert reload_row(order).status == "cancelled"
 
 
 def test_second_import_changes_nothing(import_file):
@@ -81,3 +92,11 @@ def test_offer_published_during_an_import_does_not_stay_active(import_file, post
     run_concurrently(import_file, lambda: post_offer(product_id=product_id))
 
     assert list_rows(Offer, status=OfferStatus.ACTIVE) == []
+
+
+def test_order_placed_during_an_import_does_not_stay_payable(import_file, client):
+    add_to_cart(client, OfferFactory(product__gtin="08699999000010"))
+
+    run_concurrently(import_file, lambda: submit_cart(client))
+
+    assert "awaiting_payment" not in list_order_statuses()

@@ -25,7 +25,7 @@ def test_withdrawal_pauses_active_and_sold_out_offers():
         OfferFactory(product=product, qty_available=0, status=OfferStatus.SOLD_OUT),
     ]
 
-    visibility.withdraw_product_offers(product)
+    visibility.withdraw_product_offers([product.id])
 
     assert [offer.pause_reason for offer in offers] == [PauseReason.PRODUCT_RESTRICTED] * 2
 
