@@ -41,16 +41,20 @@ SURPLUS_PAYMENT_REFUNDED = NotificationType(
 
 
 def handle_callback(body: bytes, headers: Mapping[str, str]) -> None:
-    """Take only the attempt id from a callback; status and amount come from `get_payment`."""
+    """Take only the attempt id from a callback; status and amount come from `get_payment`.
+
+    The error status of PROVIDER_UNAVAILABLE makes the provider repeat the callback.
+    """
     try:
         attempt_id = get_gateways().payment.parse_callback(body, headers)
     except GatewayRejectedError as error:
         raise ApiError(errors.INVALID_SIGNATURE) from error
+    except GatewayError as error:
+        raise ApiError(errors.PROVIDER_UNAVAILABLE) from error
     attempt = get_one_or_404(select(PaymentAttempt).where(PaymentAttempt.id == attempt_id))
     try:
         sync_attempt(attempt)
     except GatewayError as error:
-        # An error status makes the provider repeat the callback.
         raise ApiError(errors.PROVIDER_UNAVAILABLE) from error
 
 

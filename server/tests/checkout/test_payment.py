@@ -1,3 +1,4 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -5,6 +6,7 @@ import pytest
 from dev.factories import OfferFactory
 from raftan.checkout.tasks import expire_reservations, sync_unresolved_attempts
 from raftan.database import session
+from raftan.gateways.errors import GatewayTimeoutError
 from raftan.models.checkout import PaymentAttempt
 from raftan.models.notifications import Notification
 from raftan.models.orders import Order
@@ -89,6 +91,14 @@ def test_callback_of_an_unknown_attempt_is_not_found():
 
 def test_callback_asks_for_a_repeat_while_the_provider_is_unreachable(checkout, fake_store):
     fake_store.schedule_fault("get_payment", "timeout")
+
+    assert pay_checkout(checkout).status_code == 503
+
+
+def test_callback_asks_for_a_repeat_when_its_verification_times_out(
+    checkout, gateways, monkeypatch
+):
+    monkeypatch.setattr(gateways.payment, "parse_callback", Mock(side_effect=GatewayTimeoutError))
 
     assert pay_checkout(checkout).status_code == 503
 
