@@ -1201,6 +1201,7 @@ def upgrade() -> None:
         sa.Column("quote_kurus", sa.BigInteger(), nullable=False),
         sa.Column("is_polled", sa.Boolean(), nullable=False),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_shipments_order_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shipments")),

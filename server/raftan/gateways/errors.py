@@ -1,5 +1,10 @@
 """The three ways in which a gateway call fails."""
 
+from datetime import timedelta
+
+# The longest time for which a service may still act on a request that we have sent.
+MAX_REQUEST_DURATION = timedelta(minutes=2)
+
 
 class GatewayError(Exception):
     pass

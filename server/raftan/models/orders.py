@@ -32,7 +32,8 @@ class OrderStatus(StrEnum):
 
 # The platform holds the buyer's money while an order has one of these statuses.
 HELD_STATUSES = (OrderStatus.PAID, OrderStatus.SHIPPED, OrderStatus.DELIVERED, OrderStatus.DISPUTED)
-
+# The sale was undone, and the seller is not paid.
+REVERTED_STATUSES = (OrderStatus.CANCELLED, OrderStatus.REFUNDED)
 
 # The deadline columns that periodic jobs read. Each is NULL unless its job may still act.
 JOB_DEADLINE_COLUMNS = (

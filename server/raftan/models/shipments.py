@@ -37,6 +37,8 @@ class Shipment(UuidModel):
     is_polled: Mapped[bool] = mapped_column(default=True)
     # Set while one request buys the label, so that a concurrent request does not buy another.
     lease_expires_at: Mapped[datetime | None]
+    # Until then the carrier may still act on a request whose outcome we do not know.
+    request_expires_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
 
     order: Mapped[Order] = relationship(back_populates="shipment")
@@ -44,3 +46,7 @@ class Shipment(UuidModel):
     @property
     def is_leased(self) -> bool:
         return self.lease_expires_at is not None and self.lease_expires_at > get_current_time()
+
+    @property
+    def has_pending_request(self) -> bool:
+        return self.request_expires_at is not None and self.request_expires_at > get_current_time()

@@ -13,7 +13,12 @@ from raftan.clock import get_current_time
 from raftan.database import get_one_or_404, session
 from raftan.errors import ApiError, ErrorType
 from raftan.gateways.carrier import Address, CarrierQuote, CarrierShipment
-from raftan.gateways.errors import GatewayError, GatewayRejectedError
+from raftan.gateways.errors import (
+    MAX_REQUEST_DURATION,
+    GatewayError,
+    GatewayRejectedError,
+    GatewayUnavailableError,
+)
 from raftan.i18n import LocalizedText
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order, OrderStatus
@@ -102,8 +107,7 @@ def create_shipment(seller: Pharmacy, order_id: UUID, carrier_code: str, parcel_
     shipment = order.shipment
 
     with hold_lease(shipment), translate_carrier_errors():
-        # An earlier request may have timed out after the carrier issued the label.
-        report = get_gateways().carrier.get_status(shipment.id) if is_retry else None
+        report = fetch_earlier_label(shipment) if is_retry else None
         apply_carrier_report(shipment, report or buy_label(order, shipment, quote, parcel_count))
     if order.status is OrderStatus.CANCELLED:
         raise ApiError(ACTION_NOT_ALLOWED, details={"status": order.status})
@@ -124,6 +128,15 @@ def hold_lease(shipment: Shipment) -> Iterator[None]:
         session.commit()
 
 
+def fetch_earlier_label(shipment: Shipment) -> CarrierShipment | None:
+    """Return the label of a request that timed out, or None once no such label can appear."""
+    had_pending_request = shipment.has_pending_request
+    report = get_gateways().carrier.get_status(shipment.id)
+    if report is None and had_pending_request:
+        raise ApiError(LABEL_IN_PROGRESS)
+    return report
+
+
 def store_quote(shipment: Shipment, quote: CarrierQuote, parcel_count: int) -> None:
     shipment.carrier_code = quote.carrier_code
     shipment.carrier_name = quote.carrier_name
@@ -135,11 +148,17 @@ def buy_label(
     order: Order, shipment: Shipment, quote: CarrierQuote, parcel_count: int
 ) -> CarrierShipment:
     store_quote(shipment, quote, parcel_count)
+    shipment.request_expires_at = get_current_time() + MAX_REQUEST_DURATION
     session.commit()
-    return get_gateways().carrier.create_shipment(
-        shipment.id,
-        quote.carrier_code,
-        parcel_count,
-        sender=Address(**order.seller_address),
-        recipient=Address(**order.buyer_address),
-    )
+    try:
+        return get_gateways().carrier.create_shipment(
+            shipment.id,
+            quote.carrier_code,
+            parcel_count,
+            sender=Address(**order.seller_address),
+            recipient=Address(**order.buyer_address),
+        )
+    except (GatewayRejectedError, GatewayUnavailableError):
+        shipment.request_expires_at = None
+        session.commit()
+        raise

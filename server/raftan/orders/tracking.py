@@ -6,7 +6,7 @@ from raftan.app_context import get_gateways
 from raftan.database import session
 from raftan.gateways.carrier import CarrierShipment
 from raftan.models.disputes import Dispute, DisputeReason
-from raftan.models.orders import Order, OrderActor, OrderStatus
+from raftan.models.orders import REVERTED_STATUSES, Order, OrderActor, OrderStatus
 from raftan.models.shipments import Shipment, ShipmentStatus
 from raftan.orders.announcements import publish_order_change
 from raftan.orders.disputes import open_dispute
@@ -25,11 +25,11 @@ RANKS_BY_STATUS = {
 
 
 def poll_shipment(shipment_id: UUID) -> None:
-    """Fetch and apply the carrier's status, and void the label of a cancelled order. Commits."""
+    """Fetch and apply the carrier's status, and void the label of a reverted order. Commits."""
     shipment = session.get_one(Shipment, shipment_id)
     carrier = get_gateways().carrier
     apply_carrier_report(shipment, carrier.get_status(shipment_id))
-    if shipment.order.status is OrderStatus.CANCELLED and shipment.status is ShipmentStatus.CREATED:
+    if shipment.order.status in REVERTED_STATUSES and shipment.status is ShipmentStatus.CREATED:
         carrier.cancel_shipment(shipment_id)
         apply_carrier_report(shipment, carrier.get_status(shipment_id))
 
@@ -71,8 +71,10 @@ def advance_order(order: Order, shipment_status: ShipmentStatus, voided_by: Orde
 
 
 def needs_polling(order: Order, shipment: Shipment) -> bool:
-    if order.status is OrderStatus.CANCELLED:
-        # A request that holds the lease may still produce a label to void.
-        return shipment.status is ShipmentStatus.CREATED or shipment.is_leased
-    is_settled = order.status in (OrderStatus.CONFIRMED, OrderStatus.REFUNDED)
-    return not is_settled and RANKS_BY_STATUS[shipment.status] < FINAL_RANK
+    if order.status not in REVERTED_STATUSES:
+        is_final = RANKS_BY_STATUS[shipment.status] == FINAL_RANK
+        return not is_final and order.status is not OrderStatus.CONFIRMED
+    if shipment.status is ShipmentStatus.REQUESTED:
+        # The request may still produce a label to void.
+        return shipment.is_leased or shipment.has_pending_request
+    return shipment.status is ShipmentStatus.CREATED

@@ -19,7 +19,7 @@ STAFF, SYSTEM = OrderActor.STAFF, OrderActor.SYSTEM
 
 # (current status, next status): the actors that may cause the transition
 TRANSITIONS = {
-    (OrderStatus.AWAITING_PAYMENT, OrderStatus.PAID): {BUYER, SYSTEM},
+    (OrderStatus.AWAITING_PAYMENT, OrderStatus.PAID): {SYSTEM},
     (OrderStatus.AWAITING_PAYMENT, OrderStatus.CANCELLED): {BUYER, STAFF, SYSTEM},
     (OrderStatus.PAID, OrderStatus.SHIPPED): {SELLER},
     (OrderStatus.PAID, OrderStatus.CANCELLED): {BUYER, SELLER, STAFF, SYSTEM},

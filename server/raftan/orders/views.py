@@ -12,7 +12,7 @@ from sqlalchemy.orm import joinedload, selectinload
 from raftan.database import get_one_or_404, session
 from raftan.models.disputes import Dispute
 from raftan.models.members import Pharmacy
-from raftan.models.orders import Order, OrderActor, OrderLine, OrderStatus
+from raftan.models.orders import REVERTED_STATUSES, Order, OrderActor, OrderLine, OrderStatus
 from raftan.models.shipments import Shipment, ShipmentStatus
 from raftan.models.transfers import Refund
 from raftan.orders.permissions import (
@@ -130,8 +130,7 @@ class OrderView:
     @property
     def is_open_sale(self) -> bool:
         """Whether the reader is the seller, and has been or may still be paid."""
-        is_reverted = self.order.status in (OrderStatus.CANCELLED, OrderStatus.REFUNDED)
-        return self.is_seller and not is_reverted
+        return self.is_seller and self.order.status not in REVERTED_STATUSES
 
 
 def get_next_deadline(order: Order) -> Deadline | None:

@@ -22,7 +22,12 @@ from sqlalchemy import ColumnElement, select
 from raftan.app_context import get_gateways, get_settings
 from raftan.clock import get_current_time
 from raftan.database import session, with_row_lock
-from raftan.gateways.errors import GatewayError, GatewayRejectedError, GatewayUnavailableError
+from raftan.gateways.errors import (
+    MAX_REQUEST_DURATION,
+    GatewayError,
+    GatewayRejectedError,
+    GatewayUnavailableError,
+)
 from raftan.gateways.payment import ProviderStatus, Transfer
 from raftan.models.transfers import Payout, Refund, TransferStatus
 from raftan.payments.announcements import announce_outcome
@@ -32,9 +37,6 @@ from raftan.payments.sellers import describe_seller
 logger = logging.getLogger(__name__)
 
 TransferType = type[Refund] | type[Payout]
-
-# The longest time for which the provider may still act on a request that we have sent.
-MAX_REQUEST_DURATION = timedelta(minutes=2)
 
 
 def build_due_conditions(model: TransferType) -> list[ColumnElement[bool]]:

@@ -1,8 +1,12 @@
+from datetime import timedelta
+from functools import partial
+
 import pytest
 
 from dev.order_factories import (
     create_order_with_status,
 )
+from raftan.gateways.errors import GatewayTimeoutError
 from raftan.models.orders import OrderStatus
 from raftan.orders.tasks import poll_shipments
 from tests.support.database import reload_row
@@ -20,6 +24,22 @@ def order():
 @pytest.fixture
 def ship(post_as, order):
     return lambda **body: post_as(order.seller, order, "shipment", SHIPMENT_BODY | body)
+
+
+@pytest.fixture
+def issue_late_label(ship, gateways, monkeypatch):
+    """Time out a request before the carrier acts on it. The returned function makes it act."""
+    create_label = gateways.carrier.create_shipment
+    requests = []
+
+    def defer_request(*args, **kwargs):
+        requests.append(partial(create_label, *args, **kwargs))
+        raise GatewayTimeoutError
+
+    with monkeypatch.context() as patch:
+        patch.setattr(gateways.carrier, "create_shipment", defer_request)
+        ship()
+    return requests[0]
 
 
 def test_quotes_follow_the_parcel_count(create_client, order):
@@ -92,6 +112,33 @@ def test_retry_with_another_carrier_names_the_one_that_issued_the_label(
     ship(carrier_code="turna")
 
     assert ship(carrier_code="poyraz").json["shipment"]["carrier_name"] == carrier_name
+
+
+def test_retry_buys_no_label_while_the_carrier_may_still_act(ship, issue_late_label, fake_store):
+    ship()
+
+    issue_late_label()
+
+    assert list_label_counts(fake_store) == [1]
+
+
+@pytest.mark.usefixtures("issue_late_label")
+def test_retry_buys_the_label_two_minutes_after_a_lost_request(ship, time_machine):
+    time_machine.shift(timedelta(minutes=2))
+
+    assert ship().json["status"] == "shipped"
+
+
+def test_polling_voids_a_label_that_appears_after_the_cancellation(
+    issue_late_label, post_as, order, fake_store
+):
+    post_as(order.seller, order, "cancel")
+    poll_shipments()
+    issue_late_label()
+
+    poll_shipments()
+
+    assert [label["status"] for label in fake_store.list_documents("shipments")] == ["cancelled"]
 
 
 def test_polling_recovers_the_label_of_a_timed_out_request(ship, order, fake_store):

@@ -67,6 +67,15 @@ def test_late_carrier_event_does_not_change_the_order(
     assert (order.status, order.auto_confirm_at) == (status, None)
 
 
+def test_unscanned_label_of_a_refunded_order_is_voided(post_as, order, gateways):
+    post_as(order.buyer, order, "dispute", DISPUTE_BODY)
+    post_as(order.seller, order, "dispute/accept")
+
+    poll_shipments()
+
+    assert gateways.carrier.get_status(order.shipment.id).status is CarrierStatus.CANCELLED
+
+
 def test_stale_report_is_ignored(order, gateways):
     stale_report = gateways.carrier.get_status(order.shipment.id)
     set_carrier_status(order, CarrierStatus.IN_TRANSIT)
