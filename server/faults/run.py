@@ -140,10 +140,8 @@ class FaultRun:
         notification_count = len(session.scalars(select(Notification.id)).all())
         print(f"Orders: {dict(status_counts)}")
         print(f"Repeated requests: {dict(retry_counts)}")
-        print(
-            f"Notifications: {notification_count}, of which {len(self.list_missed_pushes())} "
-            "were pushed while the member's socket was not reachable"
-        )
+        missed_count = len(self.list_missed_pushes())
+        print(f"Notifications: {notification_count}, of which {missed_count} reached no socket")
 
     def close(self) -> None:
         for receiver in self.market.push_receivers:

@@ -16,9 +16,8 @@ from raftan.order_documents.packing_slip import create_packing_slip
 from raftan.order_documents.pdf_layout import PdfFile
 from raftan.order_documents.pick_list import create_pick_list
 from raftan.order_documents.schemas import InvoiceRequestSchema, OrderDocumentsSchema
+from raftan.schema_fields import FILE_SCHEMA
 from raftan.uploads.content import PDF
-
-BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = Blueprint("order_documents", __name__)
 
@@ -55,7 +54,7 @@ def attach_invoice(order_id: UUID, upload_id: UUID) -> invoices.OrderDocuments:
 @blueprint.get("/orders/<uuid:order_id>/packing-slip")
 @require_approved_or_suspended
 @limit_renders_per_member
-@blueprint.response(200, BINARY_SCHEMA, content_type=PDF)
+@blueprint.response(200, FILE_SCHEMA, content_type=PDF)
 def download_packing_slip(order_id: UUID) -> Response:
     """Return the packing slip of a paid or shipped sale."""
     return send_pdf(create_packing_slip(get_current_pharmacy(), order_id, get_request_language()))
@@ -64,7 +63,7 @@ def download_packing_slip(order_id: UUID) -> Response:
 @blueprint.get("/orders/pick-list")
 @require_approved_or_suspended
 @limit_renders_per_member
-@blueprint.response(200, BINARY_SCHEMA, content_type=PDF)
+@blueprint.response(200, FILE_SCHEMA, content_type=PDF)
 def download_pick_list() -> Response:
     """Return one pick list for the sales that await shipment."""
     return send_pdf(create_pick_list(get_current_pharmacy(), get_request_language()))
