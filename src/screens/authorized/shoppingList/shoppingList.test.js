@@ -149,6 +149,22 @@ describe('the plan', () => {
     ).toBeOnTheScreen();
   });
 
+  test('unavailable products can be followed', async () => {
+    const shortages = [
+      buildQuantityDifference(4, 0),
+      buildQuantityDifference(2, 0),
+    ];
+    api.reply('GET /followed-products', []);
+    await openPlan(buildPlan({ shortages }));
+
+    await pressButton('Gelince haber ver');
+    await pressButton('2 ürün için haber ver');
+
+    expect(await findRequestBodies('POST /followed-products')).toEqual([
+      { product_ids: shortages.map(shortage => shortage.product.id) },
+    ]);
+  });
+
   test('accepting sends the new lines, the replaced lines and the total', async () => {
     const lines = [buildPlanLine(), buildPlanLine({ is_kept: true })];
     const replacedLine = {

@@ -8,7 +8,7 @@ import LinkButton from '../../../../components/view/LinkButton';
 import Row from '../../../../components/view/Row';
 import StatusChip from '../../../../components/view/StatusChip';
 import Typography from '../../../../components/view/Typography';
-import ProductLineRow from '../ProductLineRow';
+import ProductRow from '../../stockAlerts/ProductRow';
 import ProductQuantity from '../ProductQuantity';
 
 const STATUS_TONES = {
@@ -67,7 +67,7 @@ const MatchCard = ({ row, onChange }) => {
       )}
       {isAsking &&
         match.candidates.map(candidate => (
-          <ProductLineRow
+          <ProductRow
             key={candidate.id}
             product={candidate}
             subtitle={t('shoppingList.units', { count: qty })}

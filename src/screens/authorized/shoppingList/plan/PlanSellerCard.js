@@ -11,7 +11,7 @@ import Monogram from '../../../../components/view/Monogram';
 import Row from '../../../../components/view/Row';
 import Typography from '../../../../components/view/Typography';
 import useFormatters from '../../../../hooks/useFormatters';
-import ProductLineRow from '../ProductLineRow';
+import ProductRow from '../../stockAlerts/ProductRow';
 
 const MAX_THUMBNAIL_COUNT = 4;
 
@@ -25,7 +25,7 @@ const PlanLineRow = ({ line }) => {
   });
 
   return (
-    <ProductLineRow
+    <ProductRow
       product={line.product}
       subtitle={
         line.is_kept ? `${details} · ${t('shoppingList.plan.inCart')}` : details

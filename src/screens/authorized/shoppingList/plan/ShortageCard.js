@@ -3,7 +3,9 @@ import IconTile from '../../../../components/icons/IconTile';
 import Card from '../../../../components/view/Card';
 import Divider from '../../../../components/view/Divider';
 import ListRow from '../../../../components/view/ListRow';
-import ProductLineRow from '../ProductLineRow';
+import Typography from '../../../../components/view/Typography';
+import ProductRow from '../../stockAlerts/ProductRow';
+import FollowShortagesButton from './FollowShortagesButton';
 
 const ShortageRow = ({ shortage }) => {
   const { t } = useTranslation();
@@ -22,7 +24,7 @@ const ShortageRow = ({ shortage }) => {
       t('shoppingList.plan.shortage.shortDated', { count: shortDatedQty }),
   ];
   return (
-    <ProductLineRow
+    <ProductRow
       product={product}
       subtitle={reasons.filter(Boolean).join('\n')}
     />
@@ -43,13 +45,20 @@ const ShortageCard = ({ shortages }) => {
             ? t('shoppingList.plan.shortage.partialTitle', { count })
             : t('shoppingList.plan.shortage.title', { count })
         }
-        subtitle={t('shoppingList.plan.shortage.staysListed')}
-        leading={<IconTile name="package-variant-remove" size={40} />}
+        leading={<IconTile name="bell-plus-outline" size={40} />}
+        trailing={
+          <FollowShortagesButton
+            products={shortages.map(shortage => shortage.product)}
+          />
+        }
       />
       <Divider />
       {shortages.map(shortage => (
         <ShortageRow key={shortage.product.id} shortage={shortage} />
       ))}
+      <Typography variant="caption" color="foregroundMuted">
+        {t('shoppingList.plan.shortage.staysListed')}
+      </Typography>
     </Card>
   );
 };

@@ -3,7 +3,7 @@ import IconTile from '../../../../components/icons/IconTile';
 import Card from '../../../../components/view/Card';
 import Divider from '../../../../components/view/Divider';
 import ListRow from '../../../../components/view/ListRow';
-import ProductLineRow from '../ProductLineRow';
+import ProductRow from '../../stockAlerts/ProductRow';
 
 /** The products of which the plan buys more than the list asks for. */
 const SurplusCard = ({ surpluses }) => {
@@ -23,7 +23,7 @@ const SurplusCard = ({ surpluses }) => {
       <Divider />
       {surpluses.map(
         ({ product, listed_qty: listed, planned_qty: planned }) => (
-          <ProductLineRow
+          <ProductRow
             key={product.id}
             product={product}
             subtitle={t('shoppingList.plan.surplus.quantities', {
