@@ -8,7 +8,7 @@ from raftan.models.members import Pharmacy
 from raftan.purchase_plans.shopping_list import add_lines
 
 QUANTITIES_BY_NAME = {
-    "Vitanova D3 K2 Damla 20 ml": 9,
+    "Vitanova D3 K2 Damla 20 ml": 48,
     "Dermalis Güneş Kremi SPF 50+ 50 ml": 2,
     "Minikko Bebek Şampuanı 400 ml": 4,
     "Dentiva Hassas Dişler İçin Macun 75 ml": 6,

@@ -1,19 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAddListLines } from '../../../api/shoppingList';
 import IconTile from '../../../components/icons/IconTile';
-import ProductPickerSheet from '../../../components/modals/ProductPickerSheet';
 import Card from '../../../components/view/Card';
 import Row from '../../../components/view/Row';
-import { showSuccessToast } from '../../../components/view/ToastHost';
 import Touchable from '../../../components/view/Touchable';
 import Typography from '../../../components/view/Typography';
 import useIsOnline from '../../../hooks/useIsOnline';
 import { spacing } from '../../../styles/theme';
-import ListScanner from './ListScanner';
-import PastOrderSheet from './PastOrderSheet';
 
 const SourceButton = ({ icon, label, onPress }) => {
   const isOnline = useIsOnline();
@@ -31,18 +25,10 @@ const SourceButton = ({ icon, label, onPress }) => {
   );
 };
 
-/** The four ways to add products. `lines` are the list's current lines. */
-const AddProductActions = ({ lines }) => {
+/** The four ways to add products. */
+const AddProductActions = ({ onOpenSheet }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const addLines = useAddListLines();
-  const [openSource, setOpenSource] = useState(null);
-  const closeSource = () => setOpenSource(null);
-
-  const handleSelect = product =>
-    addLines.mutate([{ product_id: product.id, qty: 1 }], {
-      onSuccess: () => showSuccessToast(t('shoppingList.added', { count: 1 })),
-    });
 
   return (
     <Card padding="md">
@@ -50,12 +36,12 @@ const AddProductActions = ({ lines }) => {
         <SourceButton
           icon="magnify"
           label={t('shoppingList.sources.search')}
-          onPress={() => setOpenSource('search')}
+          onPress={() => onOpenSheet('search')}
         />
         <SourceButton
           icon="barcode-scan"
           label={t('shoppingList.sources.scan')}
-          onPress={() => setOpenSource('scan')}
+          onPress={() => onOpenSheet('scan')}
         />
         <SourceButton
           icon="content-paste"
@@ -65,16 +51,9 @@ const AddProductActions = ({ lines }) => {
         <SourceButton
           icon="history"
           label={t('shoppingList.sources.order')}
-          onPress={() => setOpenSource('order')}
+          onPress={() => onOpenSheet('order')}
         />
       </Row>
-      {openSource === 'search' && (
-        <ProductPickerSheet onSelect={handleSelect} onClose={closeSource} />
-      )}
-      {openSource === 'scan' && (
-        <ListScanner lines={lines} onClose={closeSource} />
-      )}
-      {openSource === 'order' && <PastOrderSheet onClose={closeSource} />}
     </Card>
   );
 };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import {
@@ -15,6 +16,7 @@ import useRefreshControl from '../../../hooks/useRefreshControl';
 import { spacing } from '../../../styles/theme';
 import AddProductActions from './AddProductActions';
 import ListLine from './ListLine';
+import ListSheets from './ListSheets';
 import ListSummary from './ListSummary';
 
 const getLineKey = line => line.product.id;
@@ -30,6 +32,7 @@ const ShoppingListScreen = ({ navigation }) => {
   const query = useShoppingListQuery();
   const isSaving = useIsListSaving();
   const refreshControl = useRefreshControl(query.refetch);
+  const [sheetName, setSheetName] = useState(null);
   const list = query.data;
   const hasLines = Boolean(list?.lines.length);
 
@@ -38,8 +41,8 @@ const ShoppingListScreen = ({ navigation }) => {
       {query.isRefetchError && (
         <RefetchErrorNotice error={query.error} onRetry={query.refetch} />
       )}
-      <AddProductActions lines={list.lines} />
-      {hasLines && <ListSummary list={list} />}
+      <AddProductActions onOpenSheet={setSheetName} />
+      {hasLines && <ListSummary list={list} onOpenSheet={setSheetName} />}
     </Column>
   );
 
@@ -78,6 +81,11 @@ const ShoppingListScreen = ({ navigation }) => {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
+      />
+      <ListSheets
+        name={sheetName}
+        list={list}
+        onClose={() => setSheetName(null)}
       />
     </ScreenLayout>
   );

@@ -16,6 +16,14 @@ const PlanTotalCard = ({ plan }) => {
     t('shoppingList.plan.sellerCount', { count: plan.groups.length }),
     t('shoppingList.plan.shippingIncluded'),
   ];
+  const differences = [
+    plan.shortages.length > 0 &&
+      t('shoppingList.plan.shortage.partialTitle', {
+        count: plan.shortages.length,
+      }),
+    plan.surpluses.length > 0 &&
+      t('shoppingList.plan.surplus.title', { count: plan.surpluses.length }),
+  ].filter(Boolean);
 
   return (
     <Card isInverse>
@@ -26,11 +34,17 @@ const PlanTotalCard = ({ plan }) => {
         <Typography variant="display" color="foregroundInverse">
           {formatKurus(plan.total_kurus)}
         </Typography>
+        {differences.length > 0 && (
+          <Typography variant="captionStrong" color="accentOnInverse">
+            {differences.join(' · ')}
+          </Typography>
+        )}
       </Column>
       {plan.saving_kurus > 0 && (
         <Notice
           tone="success"
           icon="trending-down"
+          message={t('shoppingList.plan.savingBasis')}
           title={t('shoppingList.plan.saving', {
             amount: formatKurus(plan.saving_kurus),
           })}
