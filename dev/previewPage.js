@@ -4,9 +4,9 @@ const { API_URL, BUNDLE_PATH } = require('./addresses');
 
 const FONT_DIRECTORY = path.join(__dirname, '../assets/fonts');
 const FONT_FILES = {
-  'Lato-Regular': path.join(FONT_DIRECTORY, 'Lato-Regular.ttf'),
-  'Lato-Bold': path.join(FONT_DIRECTORY, 'Lato-Bold.ttf'),
-  'Lato-Black': path.join(FONT_DIRECTORY, 'Lato-Black.ttf'),
+  'RaftanSans-Regular': path.join(FONT_DIRECTORY, 'RaftanSans-Regular.ttf'),
+  'RaftanSans-Bold': path.join(FONT_DIRECTORY, 'RaftanSans-Bold.ttf'),
+  'RaftanSans-Black': path.join(FONT_DIRECTORY, 'RaftanSans-Black.ttf'),
   MaterialDesignIcons:
     require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 };

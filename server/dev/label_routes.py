@@ -17,8 +17,8 @@ from dev.settings import SERVER_DIRECTORY
 blueprint = Blueprint("dev_labels", __name__)
 
 # The standard PDF fonts lack Turkish letters.
-FONT_NAME = "Lato-Bold"
-FONT_PATH = SERVER_DIRECTORY.parent / "assets" / "fonts" / "Lato-Bold.ttf"
+FONT_NAME = "RaftanSans-Bold"
+FONT_PATH = SERVER_DIRECTORY.parent / "assets" / "fonts" / "RaftanSans-Bold.ttf"
 MARGIN = 8 * mm
 
 

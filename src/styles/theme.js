@@ -44,11 +44,9 @@ export const illustrationColors = {
 };
 
 const createTextStyle = (weight, fontSize, lineHeight) => ({
-  fontFamily: `Lato-${weight}`,
+  fontFamily: `RaftanSans-${weight}`,
   fontSize,
   lineHeight,
-  // The fi ligature drops the dot of i, so that "fiyat" reads "fıyat".
-  fontVariant: ['no-common-ligatures'],
 });
 
 export const textStyles = {

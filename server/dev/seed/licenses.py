@@ -20,7 +20,7 @@ MARGIN = 48
 
 @cache
 def register_font() -> None:
-    registerFont(TTFont(FONT_NAME, SERVER_DIRECTORY.parent / "assets/fonts/Lato-Regular.ttf"))
+    registerFont(TTFont(FONT_NAME, SERVER_DIRECTORY.parent / "assets/fonts/RaftanSans-Regular.ttf"))
 
 
 def draw_license(canvas: Canvas, pharmacy: Pharmacy) -> None:
