@@ -14,7 +14,8 @@ export const palette = {
   divider: '#F0F0F0',
   dividerInverse: '#474747',
   outline: '#E3E3E3',
-  transparent: 'transparent',
+  // Android reads 'transparent', which is 0, as no colour, and draws the text in black.
+  transparent: 'rgba(255, 255, 255, 0)',
   scrim: 'rgba(43, 43, 43, 0.5)',
   statusWarning: '#B45309',
   statusInfo: '#2F6592',

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { textStyles } from './theme';
+import { processColor } from 'react-native';
+import { palette, textStyles } from './theme';
 
 const FONT_FILE_NAMES = [
   ...new Set(Object.values(textStyles).map(style => `${style.fontFamily}.ttf`)),
@@ -19,4 +20,8 @@ test.each(FONT_FILE_NAMES)('%s has no ligature feature', fileName => {
 
 test.each(FONT_FILE_NAMES)('the iOS app registers %s', fileName => {
   expect(readFileSync('ios/Raftan/Info.plist', 'utf8')).toContain(fileName);
+});
+
+test('no colour equals the value that Android reads as undefined', () => {
+  expect(Object.values(palette).map(processColor)).not.toContain(0);
 });
