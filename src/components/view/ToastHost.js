@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../../api/RequestError';
@@ -30,11 +30,17 @@ const renderToast = ({ type, text1 }) => (
 
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
+const showToast = options => {
+  Toast.show(options);
+  // VoiceOver and TalkBack do not announce a view for its alert role.
+  AccessibilityInfo.announceForAccessibility(options.text1);
+};
+
 export const showSuccessToast = message =>
-  Toast.show({ type: 'success', text1: message });
+  showToast({ type: 'success', text1: message });
 
 export const showErrorToast = error =>
-  Toast.show({
+  showToast({
     type: 'error',
     text1: getErrorMessage(error),
     visibilityTime: ERROR_VISIBILITY_MS,
