@@ -107,6 +107,7 @@ const TierHint = ({ hint, onSelect }) => {
 /** Highlights the tier that applies at `qty`. Without `onChangeQty` it only lists the prices. */
 const TierTable = ({ offer, qty, onChangeQty }) => {
   const { t } = useTranslation();
+  const { formatKurus } = useFormatters();
   const rows = listPriceRows(offer);
   const appliedRow = onChangeQty && selectTier(rows, qty);
   const hint = onChangeQty && findTierHint(offer, qty);
@@ -132,6 +133,13 @@ const TierTable = ({ offer, qty, onChangeQty }) => {
           />
         ))}
       </Column>
+      {rows[0].unit_price_kurus < offer.list_unit_price_kurus && (
+        <Typography variant="caption" color="foregroundMuted">
+          {t('offers.tiers.discountBase', {
+            price: formatKurus(offer.list_unit_price_kurus),
+          })}
+        </Typography>
+      )}
       {hint && <TierHint hint={hint} onSelect={onChangeQty} />}
     </Card>
   );

@@ -144,3 +144,14 @@ test('a competitor with less stock is priced at what it has', async () => {
 
   expect(await screen.findByText('20 × ₺85,00')).toBeOnTheScreen();
 });
+
+test('the list price is shown when every quantity has a discount', async () => {
+  await renderOffer(
+    buildOffer({
+      list_unit_price_kurus: 10000,
+      tiers: [{ min_qty: 1, unit_price_kurus: 9000 }],
+    }),
+  );
+
+  expect(screen.getByText(/₺100,00 liste fiyatı/)).toBeVisible();
+});
