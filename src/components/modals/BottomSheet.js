@@ -18,9 +18,10 @@ import Row from '../view/Row';
 import Typography from '../view/Typography';
 
 /**
- * Open while it is mounted. iOS presents one Modal per parent, so render a second sheet among
- * this one's children, or in its place. A sheet covers toasts: give its mutation
- * `meta: INLINE_ERROR` and pass the mutation's `error`.
+ * Open while it is mounted. iOS presents one Modal per parent, and dismisses one at a time: render
+ * a second sheet among this one's children if it returns here, and instead of this one if both
+ * would close together. A sheet covers toasts: give its mutation `meta: INLINE_ERROR` and pass
+ * the mutation's `error`.
  */
 const BottomSheet = ({
   title,
@@ -53,6 +54,7 @@ const BottomSheet = ({
         />
         <FadeInView
           distance={48}
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>

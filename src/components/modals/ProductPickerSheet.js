@@ -4,15 +4,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useProductSearchQuery } from '../../api/products';
 import { spacing } from '../../styles/theme';
 import { formatGtin } from '../../utils/gtin';
-import ScanButton from '../form/ScanButton';
 import SearchField from '../form/SearchField';
 import PackageIllustration from '../icons/PackageIllustration';
 import ActionButton from '../view/ActionButton';
+import IconButton from '../view/IconButton';
 import ListRow from '../view/ListRow';
 import QueryContent from '../view/QueryContent';
 import StatusChip from '../view/StatusChip';
 import Typography from '../view/Typography';
 import BottomSheet from './BottomSheet';
+import ScannerModal from './ScannerModal';
 
 const ProductRow = ({ product, onPress }) => {
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ const ProductPickerSheet = ({
 }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(defaultText);
-  const [scanCount, setScanCount] = useState(0);
+  const [isScanning, setIsScanning] = useState(false);
   const query = useProductSearchQuery(searchText);
 
   const closeAndCall = (callback, argument) => {
@@ -65,7 +66,6 @@ const ProductPickerSheet = ({
       closeAndCall(onScan, barcode);
     } else {
       setSearchText(formatGtin(barcode.gtin));
-      setScanCount(scanCount + 1);
     }
   };
 
@@ -83,6 +83,12 @@ const ProductPickerSheet = ({
         />
       ))
     );
+
+  if (isScanning) {
+    return (
+      <ScannerModal onScan={handleScan} onClose={() => setIsScanning(false)} />
+    );
+  }
 
   return (
     <BottomSheet
@@ -102,12 +108,18 @@ const ProductPickerSheet = ({
     >
       <View style={styles.search}>
         <SearchField
-          key={scanCount}
           placeholder={t('search.placeholder')}
           defaultValue={searchText}
           onSearch={setSearchText}
           autoFocus={searchText === ''}
-          trailing={<ScanButton onScan={handleScan} />}
+          trailing={
+            <IconButton
+              icon="barcode-scan"
+              color="accentForeground"
+              label={t('device.scanner.title')}
+              onPress={() => setIsScanning(true)}
+            />
+          }
         />
       </View>
       <ScrollView

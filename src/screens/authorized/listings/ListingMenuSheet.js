@@ -77,6 +77,22 @@ const ListingMenuSheet = ({ listing, onClose }) => {
       },
     });
 
+  if (isDeleting) {
+    return (
+      <ConfirmationSheet
+        isDestructive
+        title={t('listings.menu.deleteTitle')}
+        message={t('listings.confirmations.delete')}
+        confirmLabel={t('listings.actions.delete')}
+        mutation={deleteListing}
+        onConfirm={handleDelete}
+        onClose={() => setIsDeleting(false)}
+      >
+        <Typography variant="bodyStrong">{listing.product.name}</Typography>
+      </ConfirmationSheet>
+    );
+  }
+
   return (
     <BottomSheet
       title={t('listings.menu.title')}
@@ -113,17 +129,6 @@ const ListingMenuSheet = ({ listing, onClose }) => {
         />
       </Column>
       <OfflineReason />
-      {isDeleting && (
-        <ConfirmationSheet
-          isDestructive
-          title={t('listings.menu.deleteTitle')}
-          message={t('listings.confirmations.delete')}
-          confirmLabel={t('listings.actions.delete')}
-          mutation={deleteListing}
-          onConfirm={handleDelete}
-          onClose={() => setIsDeleting(false)}
-        />
-      )}
     </BottomSheet>
   );
 };

@@ -47,6 +47,15 @@ test('a status chip filters the list', async () => {
   );
 });
 
+test('the confirmation of a deletion replaces the menu', async () => {
+  await openSellingTab([buildListing()]);
+  fireEvent.press(await screen.findByRole('button', { name: /^İşlemler:/ }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Sil' }));
+
+  expect(screen.queryByRole('button', { name: 'Düzenle' })).toBeNull();
+});
+
 test('changing the filter clears the selection', async () => {
   await selectListing(buildListing());
 

@@ -76,6 +76,18 @@ test('an unknown barcode opens the new-product form with its digits', async () =
   );
 });
 
+test('a box scanned from the product picker fills the batch', async () => {
+  await scanBarcode('8699999000010', [buildCatalogProduct()]);
+  await screen.findByRole('button', { name: 'Değiştir' });
+  await pressButton('Değiştir');
+  await pressButton('Barkod okut');
+
+  await reportScan(DATA_MATRIX);
+
+  await screen.findByRole('button', { name: 'Değiştir' });
+  expect(screen.getByLabelText('Parti')).toHaveDisplayValue('B5542');
+});
+
 test('a draft is saved without a batch, with a month as its expiry', async () => {
   await scanBarcode('8699999000010', [buildCatalogProduct()]);
   await screen.findByText('Vitanova D3 K2 Damla 20 ml');
