@@ -5,7 +5,7 @@ import { AppState, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { restoreSession } from './src/api/sessionTokens';
+import { restoreSession, revokeSignedOutTokens } from './src/api/sessionTokens';
 import { setApiUrl } from './src/api/transport';
 import ToastHost from './src/components/view/ToastHost';
 import { DeviceAdaptersContext } from './src/device/DeviceAdaptersContext';
@@ -39,6 +39,13 @@ const App = ({ deviceAdapters, apiUrl }) => {
         ),
       );
   }, [apiUrl, deviceAdapters, store]);
+
+  useEffect(() => {
+    const subscriptions = [onlineManager, focusManager].map(manager =>
+      manager.subscribe(isActive => isActive && revokeSignedOutTokens()),
+    );
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, []);
 
   return (
     <GestureHandlerRootView style={styles.root}>

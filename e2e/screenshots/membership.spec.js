@@ -1,5 +1,11 @@
 const { fillApplication, fillField } = require('../support/application');
-const { expect, findText, pressButton, test } = require('../support/fixtures');
+const {
+  expect,
+  findText,
+  pressButton,
+  signInWithCode,
+  test,
+} = require('../support/fixtures');
 const {
   saveLoadedScreenshots,
   saveOfflineScreenshot,
@@ -122,4 +128,22 @@ test('staff profile', async ({ openApp }) => {
   const page = await openApp('staff@raftan.example');
   await pressButton(page, 'Profil');
   await saveScreenshot(page, 'profile-staff');
+});
+
+test('an account that fails to load', async ({ openApp }) => {
+  const page = await openApp();
+  const { email } = await callControl('/pharmacies');
+  await page.route('**/me', route => route.abort());
+  await signInWithCode(page, email);
+  await expect(findText(page, 'Yüklenemedi')).toBeVisible();
+  await saveLoadedScreenshots(page, 'account-failed');
+
+  await pressButton(page, 'Çıkış yap');
+  const signedOut = page.waitForResponse(
+    response =>
+      response.url().endsWith('/auth/sign-out') && response.status() === 204,
+  );
+  await pressButton(page, 'Evet, çık');
+  await signedOut;
+  await expect(findText(page, 'Hoş geldiniz')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import httpClient from './httpClient';
 import { INLINE_ERROR } from './queries';
-import { endSession, startSession } from './sessionTokens';
+import { signOut, startSession } from './sessionTokens';
 import { sendRequest } from './transport';
 
 export const useRequestCode = () =>
@@ -24,10 +23,4 @@ export const useSignIn = () =>
     meta: INLINE_ERROR,
   });
 
-/** Erases the session from the phone even if the server cannot be reached. */
-export const useSignOut = () =>
-  useMutation({
-    mutationFn: () => httpClient.post('/auth/sign-out'),
-    onSettled: endSession,
-    meta: INLINE_ERROR,
-  });
+export const useSignOut = () => useMutation({ mutationFn: signOut });

@@ -1,37 +1,89 @@
 import { sendRequest } from './transport';
 
-// The access token stays in memory; only the refresh token and the member id are stored.
+// `signedOutTokens` are refresh tokens whose sessions the server has not yet ended.
+const EMPTY_SECRET = {
+  memberId: null,
+  refreshToken: null,
+  signedOutTokens: [],
+};
+
+// `session` also holds the access token, which is never stored.
 let session = null;
+let secret = EMPTY_SECRET;
 let secureStorage;
 let onSessionChange;
 
-const storeRefreshToken = ({ memberId, refreshToken }) =>
-  secureStorage.setSecret(JSON.stringify({ memberId, refreshToken }));
+const updateSecret = changes => {
+  secret = { ...secret, ...changes };
+  return secret.refreshToken === null && secret.signedOutTokens.length === 0
+    ? secureStorage.clearSecret()
+    : secureStorage.setSecret(JSON.stringify(secret));
+};
+
+const storeTokens = tokens =>
+  updateSecret({
+    memberId: tokens.member_id,
+    refreshToken: tokens.refresh_token,
+  });
+
+const revokeToken = async refreshToken => {
+  await sendRequest({
+    method: 'post',
+    url: '/auth/sign-out',
+    data: { refresh_token: refreshToken },
+  });
+  await updateSecret({
+    signedOutTokens: secret.signedOutTokens.filter(
+      token => token !== refreshToken,
+    ),
+  });
+};
+
+/** Ends the signed-out sessions on the server. After a failure, the next call tries again. */
+export const revokeSignedOutTokens = () =>
+  Promise.allSettled(secret.signedOutTokens.map(revokeToken));
 
 /** Loads the stored session without the network. `onChange` receives the member id or null. */
 export const restoreSession = async (storage, onChange) => {
   secureStorage = storage;
   onSessionChange = onChange;
   // A secret that cannot be decrypted, as after a restore on another phone, means signing in again.
-  session = JSON.parse(await secureStorage.getSecret().catch(() => null));
-  onSessionChange(session?.memberId ?? null);
+  const secretJson = await secureStorage.getSecret().catch(() => null);
+  secret = { ...EMPTY_SECRET, ...JSON.parse(secretJson) };
+  const { memberId, refreshToken } = secret;
+  session = memberId && { memberId, refreshToken };
+  onSessionChange(memberId);
+  revokeSignedOutTokens();
 };
 
 /** @param {import('./schema').components['schemas']['SessionTokens']} tokens */
 export const startSession = async tokens => {
+  await storeTokens(tokens);
   session = {
     memberId: tokens.member_id,
     accessToken: tokens.access_token,
     refreshToken: tokens.refresh_token,
   };
-  await storeRefreshToken(session);
   onSessionChange(session.memberId);
 };
 
+/** Erases the session from the phone. Call it when the server has ended the session. */
 export const endSession = async () => {
   session = null;
   onSessionChange(null);
-  await secureStorage.clearSecret();
+  await updateSecret({ memberId: null, refreshToken: null });
+};
+
+/** Ends the session on the phone at once, and on the server as soon as it is reachable. */
+export const signOut = async () => {
+  if (session === null) {
+    return;
+  }
+  const signedOutTokens = [...secret.signedOutTokens, session.refreshToken];
+  secret = { ...secret, signedOutTokens };
+  await endSession().finally(() => {
+    revokeSignedOutTokens();
+  });
 };
 
 export const getSessionMemberId = () => session?.memberId ?? null;
@@ -44,10 +96,7 @@ const refreshTokens = async refreshedSession => {
       data: { refresh_token: refreshedSession.refreshToken },
     });
     if (session === refreshedSession) {
-      await storeRefreshToken({
-        memberId: tokens.member_id,
-        refreshToken: tokens.refresh_token,
-      });
+      await storeTokens(tokens);
     }
     refreshedSession.accessToken = tokens.access_token;
     refreshedSession.refreshToken = tokens.refresh_token;

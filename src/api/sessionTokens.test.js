@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { buildMember, buildTokens } from '../../test/factories/member';
 import { createFakeAdapters } from '../../test/fakeAdapters';
 import api, { createErrorBody } from '../../test/inMemoryApi';
@@ -5,6 +6,8 @@ import httpClient from './httpClient';
 import {
   getSessionMemberId,
   restoreSession,
+  revokeSignedOutTokens,
+  signOut,
   startSession,
 } from './sessionTokens';
 
@@ -60,5 +63,55 @@ test('the access token is not stored', async () => {
   expect(JSON.parse(await secureStorage.getSecret())).toEqual({
     memberId: member.id,
     refreshToken: expiredTokens.refresh_token,
+    signedOutTokens: [],
+  });
+});
+
+describe('after a sign-out that the server has not confirmed', () => {
+  const restartApp = () => restoreSession(secureStorage, () => {});
+
+  beforeEach(async () => {
+    await signOut();
+    await waitFor(() =>
+      expect(api.listRequests('POST /auth/sign-out')).toHaveLength(1),
+    );
+    api.reset();
+  });
+
+  test('a restart does not restore the session', async () => {
+    await restartApp();
+
+    expect(getSessionMemberId()).toBeNull();
+  });
+
+  test('a restart revokes the token, also after another sign-in', async () => {
+    await startSession(buildTokens(buildMember()));
+
+    await restartApp();
+
+    await waitFor(() =>
+      expect(api.listRequests('POST /auth/sign-out')).toMatchObject([
+        { body: { refresh_token: expiredTokens.refresh_token } },
+      ]),
+    );
+  });
+
+  test('the revoked token is erased', async () => {
+    api.reply('POST /auth/sign-out');
+
+    await revokeSignedOutTokens();
+
+    expect(await secureStorage.getSecret()).toBeNull();
+  });
+
+  test("revoking the token keeps the next member's session", async () => {
+    const nextMember = buildMember();
+    await startSession(buildTokens(nextMember));
+    api.reply('POST /auth/sign-out');
+
+    await revokeSignedOutTokens();
+
+    await restartApp();
+    expect(getSessionMemberId()).toBe(nextMember.id);
   });
 });

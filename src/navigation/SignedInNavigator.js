@@ -5,9 +5,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { useMemberQuery } from '../api/member';
 import { useSocket } from '../api/socket';
+import Card from '../components/view/Card';
 import QueryFallback from '../components/view/QueryFallback';
+import useIsOnline from '../hooks/useIsOnline';
 import { languageChanged } from '../redux/preferencesSlice';
 import useSystemNotifications from '../screens/authorized/notifications/useSystemNotifications';
+import SignOutRow from '../screens/authorized/profile/SignOutRow';
 import { palette, spacing } from '../styles/theme';
 import AudienceStack from './AudienceStack';
 import { getAudience } from './screensByAudience';
@@ -15,6 +18,7 @@ import { getAudience } from './screensByAudience';
 const SignedInNavigator = () => {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const memberQuery = useMemberQuery();
   const language = memberQuery.data?.language;
   const audience = memberQuery.data && getAudience(memberQuery.data);
@@ -37,6 +41,11 @@ const SignedInNavigator = () => {
     return (
       <SafeAreaView style={styles.fallback}>
         <QueryFallback query={memberQuery} placeholderShape="productList" />
+        {(memberQuery.isError || !isOnline) && (
+          <Card>
+            <SignOutRow />
+          </Card>
+        )}
       </SafeAreaView>
     );
   }

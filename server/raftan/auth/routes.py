@@ -1,7 +1,7 @@
 from flask_smorest import Blueprint
 
 from raftan.auth import sessions
-from raftan.auth.access import allow_anonymous, get_auth_session_id, require_signed_in
+from raftan.auth.access import allow_anonymous
 from raftan.auth.rate_limits import limit_codes_per_email, limit_codes_per_ip
 from raftan.auth.schemas import CodeRequestSchema, RefreshSchema, SessionTokensSchema, SignInSchema
 from raftan.auth.verification_codes import send_verification_code
@@ -41,8 +41,9 @@ def refresh_session(refresh_token: str) -> sessions.SessionTokens:
 
 
 @blueprint.post("/auth/sign-out")
-@require_signed_in
+@allow_anonymous
+@blueprint.arguments(RefreshSchema, as_kwargs=True)
 @blueprint.response(204)
-def sign_out() -> None:
-    """End the session, with its tokens and its socket."""
-    sessions.sign_out(get_auth_session_id())
+def sign_out(refresh_token: str) -> None:
+    """End the token's session and close its socket. An unknown token also gets 204."""
+    sessions.sign_out(refresh_token)

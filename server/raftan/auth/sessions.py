@@ -50,26 +50,23 @@ def sign_in(email: str, code: str, language: Language) -> SessionTokens:
 
 def refresh_session(refresh_token: str) -> SessionTokens:
     """Rotate `refresh_token`. Its successor is derived from it, so a retry gets the same one."""
-    token_hash = hash_refresh_token(refresh_token)
     statement = select(AuthSession).where(
-        (AuthSession.refresh_token_hash == token_hash)
-        | (AuthSession.previous_refresh_token_hash == token_hash),
-        AuthSession.expires_at > get_current_time(),
+        match_refresh_token(refresh_token), AuthSession.expires_at > get_current_time()
     )
     auth_session = session.scalar(with_row_lock(statement))
     if auth_session is None:
         raise ApiError(UNAUTHENTICATED)
 
     next_token = compute_keyed_hash("next_refresh_token", refresh_token)
-    auth_session.previous_refresh_token_hash = token_hash
+    auth_session.previous_refresh_token_hash = hash_refresh_token(refresh_token)
     auth_session.refresh_token_hash = hash_refresh_token(next_token)
     auth_session.expires_at = get_session_expiry()
     session.commit()
     return SessionTokens(auth_session.member_id, create_access_token(auth_session), next_token)
 
 
-def sign_out(auth_session_id: UUID) -> None:
-    delete_auth_sessions(AuthSession.id == auth_session_id)
+def sign_out(refresh_token: str) -> None:
+    delete_auth_sessions(match_refresh_token(refresh_token))
     session.commit()
 
 
@@ -79,6 +76,13 @@ def delete_auth_sessions(condition: ColumnElement[bool]) -> None:
         delete(AuthSession).where(condition).returning(AuthSession.socket_id)
     ):
         disconnect_socket(socket_id)
+
+
+def match_refresh_token(refresh_token: str) -> ColumnElement[bool]:
+    token_hash = hash_refresh_token(refresh_token)
+    return (AuthSession.refresh_token_hash == token_hash) | (
+        AuthSession.previous_refresh_token_hash == token_hash
+    )
 
 
 def hash_refresh_token(refresh_token: str) -> str:

@@ -28,6 +28,7 @@ ALLOWED_CALLERS_BY_RULE = {
 ANONYMOUS_PATHS = {
     "/auth/refresh",
     "/auth/request-code",
+    "/auth/sign-out",
     "/auth/verify",
     "/configuration",
     "/health",
@@ -35,7 +36,7 @@ ANONYMOUS_PATHS = {
     "/ready",
 }
 # The first path segments that a member without approval may reach.
-APPLICANT_RESOURCES = {"auth", "devices", "me", "notifications", "threads", "uploads"}
+APPLICANT_RESOURCES = {"devices", "me", "notifications", "threads", "uploads"}
 
 
 def list_routes():

@@ -26,7 +26,7 @@ def test_signed_out_socket_receives_nothing(create_client, connect_socket):
     client = create_client(member)
     signed_out_socket = connect_socket(client)
     other_device_socket = connect_socket(create_client(member))
-    client.post("/auth/sign-out")
+    client.sign_out()
 
     publish_profile_change(member)
 
@@ -36,7 +36,7 @@ def test_signed_out_socket_receives_nothing(create_client, connect_socket):
 
 def test_signed_out_session_cannot_connect(create_client, connect_socket):
     client = create_client(MemberFactory())
-    client.post("/auth/sign-out")
+    client.sign_out()
 
     with pytest.raises(SocketConnectionError):
         connect_socket(client)

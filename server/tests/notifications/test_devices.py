@@ -23,7 +23,7 @@ def test_sign_out_removes_only_that_devices_token(member, create_client):
     register_device(client)
     register_device(create_client(member), "phone-2")
 
-    client.post("/auth/sign-out")
+    client.sign_out()
 
     assert list_tokens() == [(member.id, "phone-2")]
 
