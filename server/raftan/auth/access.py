@@ -9,6 +9,7 @@ from flask import g, request
 from flask_smorest import Blueprint
 
 from raftan.auth.access_tokens import authenticate_access_token
+from raftan.database import session
 from raftan.errors import FORBIDDEN, UNAUTHENTICATED, ApiError
 from raftan.models.members import Member, MemberRole, MemberStatus, Pharmacy
 
@@ -31,6 +32,9 @@ def create_access_rule(name: str, is_allowed: Callable[[Member], bool]) -> Calla
             g.auth_session_id, g.member = authenticate_access_token(authorization.token)
             if not is_allowed(g.member):
                 raise ApiError(FORBIDDEN)
+            if request.mimetype == "multipart/form-data":
+                # A file can take minutes to arrive, so the connection returns to the pool first.
+                session.commit()
             return view(*args, **kwargs)
 
         check_access.access_rule = name  # type: ignore[attr-defined]

@@ -3,12 +3,10 @@
 from collections.abc import Sequence
 from functools import cache
 from threading import BoundedSemaphore
-from typing import cast
-
-from gevent import get_hub
 
 from raftan.app_context import get_settings
 from raftan.errors import ApiError
+from raftan.native_threads import call_on_native_thread
 from raftan.purchase_plans import errors
 from raftan.purchase_plans.market import Demand, ShippingFees
 from raftan.purchase_plans.optimizer import Solution, optimize_purchases
@@ -26,7 +24,8 @@ def optimize_on_thread(demands: Sequence[Demand], fees: ShippingFees) -> Solutio
     if not semaphore.acquire(timeout=settings.plan_queue_timeout_seconds):
         raise ApiError(errors.PLANNER_BUSY)
     try:
-        arguments = (demands, fees, settings.plan_time_limit_seconds)
-        return cast(Solution, get_hub().threadpool.apply(optimize_purchases, arguments))
+        return call_on_native_thread(
+            optimize_purchases, demands, fees, settings.plan_time_limit_seconds
+        )
     finally:
         semaphore.release()

@@ -3,10 +3,12 @@
 import struct
 from io import BytesIO
 
+from gevent.lock import BoundedSemaphore
 from PIL import ExifTags, Image, ImageOps
 
 from raftan.errors import TOO_LARGE, ApiError, ErrorType
 from raftan.i18n import LocalizedText
+from raftan.native_threads import call_on_native_thread
 
 PDF = "application/pdf"
 JPEG = "image/jpeg"
@@ -15,6 +17,9 @@ MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MAX_INPUT_MEGAPIXELS = 65
 MAX_OUTPUT_SIDE_PIXELS = 2560
 JPEG_QUALITY = 85
+
+# Bounds the memory of decoded photos per process.
+REENCODING_SEMAPHORE = BoundedSemaphore(2)
 
 EMPTY_FILE = ErrorType(
     422,
@@ -56,7 +61,8 @@ def sanitize_content(content: bytes) -> tuple[str, bytes]:
     if len(content) > MAX_UPLOAD_BYTES:
         raise ApiError(TOO_LARGE)
     if content.startswith(b"\xff\xd8\xff"):
-        return JPEG, reencode_jpeg(content)
+        with REENCODING_SEMAPHORE:
+            return JPEG, call_on_native_thread(reencode_jpeg, content)
     if not content.startswith(b"%PDF-"):
         raise ApiError(UNSUPPORTED_FILE)
     if b"%%EOF" not in content:

@@ -2,9 +2,14 @@ import random
 import struct
 from io import BytesIO
 
+import gevent
 import pytest
 from PIL import ExifTags, Image
+from werkzeug.datastructures import FileStorage
+from werkzeug.test import encode_multipart
 
+from raftan.database import session
+from raftan.uploads.content import sanitize_content
 from tests.support.files import PDF_CONTENT, create_jpeg, post_upload
 
 MEGABYTE = 1024 * 1024
@@ -142,3 +147,36 @@ def test_uploads_are_rate_limited(client, settings):
     settings.upload_rate_limit_per_member = "2 per hour"
 
     assert [post_upload(client).status_code for _ in range(3)] == [201, 201, 429]
+
+
+def test_other_greenlets_run_while_a_photo_is_reencoded():
+    greenlet = gevent.spawn(lambda: None)
+
+    sanitize_content(create_jpeg())
+
+    assert greenlet.successful()
+
+
+def test_refused_photo_prints_no_traceback(client, capfd):
+    post_upload(client, create_jpeg()[:100])
+
+    assert "Traceback" not in capfd.readouterr().err
+
+
+def test_no_transaction_is_open_while_the_body_arrives(client):
+    transaction_states = []
+
+    class RecordingStream(BytesIO):
+        def readinto(self, buffer):
+            transaction_states.append(session().in_transaction())
+            return super().readinto(buffer)
+
+    boundary, body = encode_multipart({"file": FileStorage(BytesIO(PDF_CONTENT), "ruhsat.pdf")})
+
+    client.post(
+        "/uploads",
+        input_stream=RecordingStream(body),
+        content_type=f'multipart/form-data; boundary="{boundary}"',
+    )
+
+    assert set(transaction_states) == {False}
