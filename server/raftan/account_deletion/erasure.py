@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, literal, select, update
+from sqlalchemy import delete, exists, literal, select, update
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -14,6 +14,7 @@ from raftan.errors import ApiError, ErrorType
 from raftan.i18n import LocalizedText
 from raftan.members.accounts import lock_account
 from raftan.models.auth import AuthSession, VerificationCode
+from raftan.models.catalog import Product
 from raftan.models.checkout import CartLine
 from raftan.models.disputes import Dispute
 from raftan.models.invoices import Invoice
@@ -90,6 +91,7 @@ def erase_pharmacy(pharmacy: Pharmacy) -> None:
     """Keep the name and tax number only if an order needs them as a financial record."""
     erase_order_details(pharmacy)
     erase_decision_labels(pharmacy)
+    erase_decision_reasons(pharmacy)
     delete_owned_rows(PHARMACY_OWNER_COLUMNS, pharmacy.id)
     is_party = (Order.buyer_pharmacy_id == pharmacy.id) | (Order.seller_pharmacy_id == pharmacy.id)
     if not session.scalar(select(select(Order).where(is_party).exists())):
@@ -100,7 +102,7 @@ def erase_pharmacy(pharmacy: Pharmacy) -> None:
 
 
 def erase_order_details(pharmacy: Pharmacy) -> None:
-    """Erase the member's phone number and free text from its orders."""
+    """Erase the member's phone number, and free text by or about the member, from its orders."""
     is_purchase = Order.buyer_pharmacy_id == pharmacy.id
     is_sale = Order.seller_pharmacy_id == pharmacy.id
     blank_phone = literal({"phone": ""}, JSONB)
@@ -114,6 +116,9 @@ def erase_order_details(pharmacy: Pharmacy) -> None:
         update(Rating).where(Rating.order.has(is_purchase)).values(comment=None),
         update(Dispute).where(Dispute.order.has(is_purchase)).values(note=""),
         update(Dispute).where(Dispute.order.has(is_sale)).values(seller_answer=None),
+        update(Dispute)
+        .where(Dispute.order.has(is_purchase | is_sale))
+        .values(resolution_note=None),
     ]
     for statement in statements:
         session.execute(statement, execution_options={"synchronize_session": False})
@@ -128,6 +133,20 @@ def erase_decision_labels(pharmacy: Pharmacy) -> None:
             StaffDecision.member_id == pharmacy.member_id, StaffDecision.subject_id.in_(subject_ids)
         )
         .values(subject_label=None)
+    )
+
+
+def erase_decision_reasons(pharmacy: Pharmacy) -> None:
+    """Erase staff's free text about the member. A reason about a catalog product remains."""
+    member_id = pharmacy.member_id
+    session.execute(
+        update(StaffDecision)
+        .where(
+            (StaffDecision.member_id == member_id) | (StaffDecision.counterparty_id == member_id),
+            ~exists().where(Product.id == StaffDecision.subject_id),
+        )
+        .values(reason=None),
+        execution_options={"synchronize_session": False},
     )
 
 

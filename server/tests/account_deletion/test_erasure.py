@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import text, update
 
-from dev.factories import MemberFactory, OfferFactory, PharmacyFactory, StaffFactory
+from dev.factories import MemberFactory, OfferFactory, PharmacyFactory, ProductFactory, StaffFactory
 from dev.order_factories import create_order_with_status
 from raftan.account_deletion.erasure import MEMBER_OWNER_COLUMNS, PHARMACY_OWNER_COLUMNS
 from raftan.database import session
@@ -10,6 +10,8 @@ from raftan.models.members import IbanChange
 from raftan.models.ratings import Rating
 from raftan.models.staff import StaffAction, StaffDecision
 from raftan.models.transfers import Payout, Refund, TransferStatus
+from raftan.staff.decisions import record_decision
+from tests.support.database import list_rows
 from tests.support.files import post_upload
 from tests.support.threads import post_thread
 
@@ -78,6 +80,16 @@ def add_trading_history(pharmacy):
     purchase = create_order_with_status("refunded", buyer=pharmacy)
     sale = create_order_with_status("refunded", offer=OfferFactory(seller=pharmacy))
     purchase.dispute.note = sale.dispute.seller_answer = FREE_TEXT
+    for order in (purchase, sale):
+        order.dispute.resolution_note = FREE_TEXT
+        record_decision(
+            StaffFactory(),
+            StaffAction.REFUND_DISPUTE,
+            order.id,
+            order.seller.member_id,
+            FREE_TEXT,
+            counterparty_id=order.buyer.member_id,
+        )
     rated_order = create_order_with_status("confirmed", buyer=pharmacy)
     session.add(Rating(order=rated_order, score=5, comment=FREE_TEXT))
     for model in (Payout, Refund):
@@ -95,6 +107,7 @@ def add_account_history(client, pharmacy):
         action=StaffAction.VERIFY_PHONE,
         subject_id=pharmacy.id,
         subject_label=PHONE,
+        reason=FREE_TEXT,
     )
     session.add_all([IbanChange(pharmacy=pharmacy, iban=REQUESTED_IBAN), decision])
     session.commit()
@@ -137,6 +150,18 @@ def test_no_table_keeps_personal_data(client, pharmacy):
     client.delete("/me")
 
     assert find_stored_values(PERSONAL_VALUES) == []
+
+
+def test_reason_for_restricting_the_members_product_is_kept(client, pharmacy):
+    product = ProductFactory(created_by=pharmacy.member_id)
+    record_decision(
+        StaffFactory(), StaffAction.RESTRICT_PRODUCT, product.id, pharmacy.member_id, "İlaç."
+    )
+    session.commit()
+
+    client.delete("/me")
+
+    assert [decision.reason for decision in list_rows(StaffDecision)] == ["İlaç."]
 
 
 def test_name_and_tax_number_are_erased_without_orders(client):
