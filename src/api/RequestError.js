@@ -1,3 +1,4 @@
+import DeviceError from '../device/DeviceError';
 import i18n from '../i18n';
 
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
@@ -24,8 +25,20 @@ export default class RequestError extends Error {
   }
 }
 
+const getDeviceErrorMessage = ({ code, status }) => {
+  if (status === undefined) {
+    return i18n.t(`common.errors.device.${code}`);
+  }
+  return status === 404
+    ? i18n.t('common.errors.fileNotFound')
+    : i18n.t('common.errors.unexpected');
+};
+
 /** Returns the text that the member sees for any error. */
 export const getErrorMessage = error => {
+  if (error instanceof DeviceError) {
+    return getDeviceErrorMessage(error);
+  }
   if (error.serverMessage) {
     return error.serverMessage;
   }
