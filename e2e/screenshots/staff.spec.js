@@ -82,7 +82,10 @@ test('flags and decision sheets', async ({ openApp }) => {
   await saveScreenshot(page, 'staff-reject-invalid');
   await page.getByRole('radio', { name: 'Belge okunmuyor' }).click();
   await saveLoadedScreenshots(page, 'staff-reject');
+  await page.getByLabel('Gerekçe').fill('Belgenin arka yüzü eksik.');
   await pressButton(page, 'Vazgeç');
+  await saveScreenshot(page, 'staff-reject-discard');
+  await pressButton(page, 'Sil ve çık');
   await saveScreenshot(page, 'staff-application-flagged');
   await page.getByRole('searchbox').fill('bulunmayan');
   await expect(findText(page, 'Eşleşen kayıt yok')).toBeVisible();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../view/ActionButton';
 import OfflineReason from '../view/OfflineReason';
@@ -5,41 +6,31 @@ import Row from '../view/Row';
 import Typography from '../view/Typography';
 import BottomSheet from './BottomSheet';
 
-/** Asks before an irreversible action. `mutation` supplies the loading and error states. */
-const ConfirmationSheet = ({
-  title,
+const QuestionSheet = ({
   message,
+  cancelLabel,
   confirmLabel,
   isDestructive,
-  mutation,
-  requiresNetwork = Boolean(mutation),
+  isLoading,
+  requiresNetwork,
   onConfirm,
-  onClose,
   children,
+  ...sheetProps
 }) => {
-  const { t } = useTranslation();
-
-  const handleClose = () => {
-    if (!mutation?.isPending) {
-      mutation?.reset();
-      onClose();
-    }
-  };
-
   const footer = (
     <>
       <Row gap="md" align="stretch">
         <ActionButton
           fill
           variant="secondary"
-          label={t('common.cancel')}
-          onPress={handleClose}
+          label={cancelLabel}
+          onPress={sheetProps.onClose}
         />
         <ActionButton
           fill
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
-          isLoading={mutation?.isPending}
+          isLoading={isLoading}
           requiresNetwork={requiresNetwork}
           onPress={onConfirm}
         />
@@ -49,17 +40,65 @@ const ConfirmationSheet = ({
   );
 
   return (
-    <BottomSheet
-      title={title}
-      onClose={handleClose}
-      error={mutation?.error}
-      footer={footer}
-    >
+    <BottomSheet footer={footer} {...sheetProps}>
       {Boolean(message) && (
         <Typography color="foregroundMuted">{message}</Typography>
       )}
       {children}
     </BottomSheet>
+  );
+};
+
+/**
+ * Asks before an irreversible action. `mutation` supplies the loading and error states. With
+ * `hasUnsavedInput`, closing first asks in place of `children`, so their state belongs in the caller.
+ */
+const ConfirmationSheet = ({
+  mutation,
+  requiresNetwork = Boolean(mutation),
+  hasUnsavedInput,
+  onClose,
+  ...questionProps
+}) => {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const closeSheet = () => {
+    mutation?.reset();
+    onClose();
+  };
+
+  const handleClose = () => {
+    if (mutation?.isPending) {
+      return;
+    }
+    if (hasUnsavedInput) {
+      setIsConfirmingDiscard(true);
+    } else {
+      closeSheet();
+    }
+  };
+
+  // Both branches render the same Modal, so iOS has no second one to present.
+  return isConfirmingDiscard ? (
+    <QuestionSheet
+      isDestructive
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      cancelLabel={t('common.discard.keepEditing')}
+      confirmLabel={t('common.discard.confirm')}
+      onConfirm={closeSheet}
+      onClose={() => setIsConfirmingDiscard(false)}
+    />
+  ) : (
+    <QuestionSheet
+      cancelLabel={t('common.cancel')}
+      error={mutation?.error}
+      isLoading={mutation?.isPending}
+      requiresNetwork={requiresNetwork}
+      onClose={handleClose}
+      {...questionProps}
+    />
   );
 };
 

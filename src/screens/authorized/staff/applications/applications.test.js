@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from '../../../../../test/factories/common';
+import { buildUpload } from '../../../../../test/factories/member';
 import {
   buildAgent,
   buildApplication,
@@ -153,4 +154,61 @@ test('a conflict is reported after the application left the queue', async () => 
 
   await screen.findByText('Bekleyen başvuru yok');
   expect(screen.getByText('Karar verildi.')).toBeOnTheScreen();
+});
+
+test('the licence opens in the document viewer', async () => {
+  const application = buildApplication('Moda');
+  application.record.license_document = buildUpload({ file_name: 'moda.pdf' });
+  await openQueue([application]);
+
+  fireEvent.press(screen.getByRole('button', { name: /moda\.pdf/ }));
+
+  expect(await screen.findByTestId('pdf-viewer')).toHaveProp(
+    'uri',
+    'file:///cache/moda.pdf',
+  );
+});
+
+describe('a typed reason', () => {
+  const pressButton = name =>
+    fireEvent.press(screen.getByRole('button', { name }));
+
+  beforeEach(async () => {
+    await openQueue(buildApplications('Moda'));
+    pressReject();
+    fireEvent.changeText(screen.getByLabelText('Gerekçe'), 'Eksik belge.');
+  });
+
+  test('is kept when the agent declines to discard it', () => {
+    pressButton('Kapat');
+
+    pressButton('Devam et');
+
+    expect(screen.getByLabelText('Gerekçe')).toHaveDisplayValue('Eksik belge.');
+  });
+
+  test('is discarded once the agent confirms', () => {
+    pressButton('Vazgeç');
+    pressButton('Sil ve çık');
+
+    pressReject();
+
+    expect(screen.getByLabelText('Gerekçe')).toHaveDisplayValue('');
+  });
+
+  test('is not overwritten by a template', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: 'Belge okunmuyor' }));
+
+    expect(
+      await screen.findByDisplayValue(/^Eksik belge\.\sRuhsat belgeniz/),
+    ).toBeVisible();
+  });
+
+  test('shows an inline error past 500 characters', async () => {
+    fireEvent.changeText(screen.getByLabelText('Gerekçe'), 'a'.repeat(501));
+
+    pressReject();
+
+    expect(await screen.findByText(/en fazla 500 karakter/)).toBeVisible();
+  });
 });

@@ -45,7 +45,7 @@ const ProductCorrectionSheet = ({ review: { version, product }, onClose }) => {
       label: fields[name].formatValue(value),
     })),
     value: form.watch(name),
-    onChange: value => form.setValue(name, value),
+    onChange: value => form.setValue(name, value, { shouldDirty: true }),
   });
 
   return (
@@ -54,6 +54,7 @@ const ProductCorrectionSheet = ({ review: { version, product }, onClose }) => {
       message={t('staff.products.correctionEffect')}
       confirmLabel={t('staff.products.save')}
       mutation={correction}
+      hasUnsavedInput={form.formState.isDirty}
       onConfirm={handleSubmit}
       onClose={onClose}
     >

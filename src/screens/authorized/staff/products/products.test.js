@@ -9,17 +9,25 @@ import { renderApp } from '../../../../../test/renderApp';
 
 const CORRECTION_ROUTE = 'PUT /staff/products/{product_id}';
 
-test('a correction sends the changed and the unchanged fields', async () => {
+const openCorrectionSheet = async () => {
   api.reply('GET /staff/pending-products', buildPage([buildProductReview()]));
-  api.reply(CORRECTION_ROUTE);
   await renderApp({ member: buildAgent() });
   fireEvent.press(screen.getByRole('tab', { name: 'Ürünler' }));
   fireEvent.press(
     await screen.findByRole('button', { name: 'Bilgileri düzelt' }),
   );
+};
 
+const selectReducedVat = () => {
   fireEvent.press(screen.getByRole('button', { name: 'KDV: %20' }));
   fireEvent.press(screen.getByRole('radio', { name: '%10' }));
+};
+
+test('a correction sends the changed and the unchanged fields', async () => {
+  api.reply(CORRECTION_ROUTE);
+  await openCorrectionSheet();
+
+  selectReducedVat();
   fireEvent.press(screen.getByRole('button', { name: 'Kaydet' }));
 
   await screen.findByText('Ürün bilgileri kaydedildi');
@@ -45,4 +53,13 @@ test('a restricted product has no one-tap approval', async () => {
 
   await screen.findByRole('button', { name: 'Kısıtlamayı kaldır' });
   expect(screen.queryByRole('button', { name: 'Onayla' })).toBeNull();
+});
+
+test('closing a changed correction asks before it is discarded', async () => {
+  await openCorrectionSheet();
+  selectReducedVat();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Vazgeç' }));
+
+  expect(screen.getByText('Değişiklikler silinsin mi?')).toBeVisible();
 });

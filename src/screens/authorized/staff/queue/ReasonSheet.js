@@ -10,11 +10,20 @@ import { spacing } from '../../../../styles/theme';
 const MAX_REASON_LENGTH = 500;
 
 const createSchema = t =>
-  z.object({ reason: z.string().trim().min(1, t('staff.reason.required')) });
+  z.object({
+    reason: z
+      .string()
+      .trim()
+      .min(1, t('staff.reason.required'))
+      .max(
+        MAX_REASON_LENGTH,
+        t('staff.reason.tooLong', { maxLength: MAX_REASON_LENGTH }),
+      ),
+  });
 
 /**
  * Confirms a decision that needs a reason, and calls `onConfirm(reason)`. A template fills the
- * field in `readerLanguage`, the language of the member who will read it.
+ * field in `readerLanguage`, the language of the member who will read it, or follows typed text.
  */
 const ReasonSheet = ({
   templateNames,
@@ -26,17 +35,29 @@ const ReasonSheet = ({
 }) => {
   const { t } = useTranslation();
   const form = useValidatedForm(createSchema(t), { reason: '' });
-  const typedReason = form.watch('reason');
+  const currentReason = form.watch('reason').trim();
+  const getTemplateText = name =>
+    t(`staff.templateTexts.${name}`, { lng: readerLanguage });
+  const hasTypedText = !['', ...templateNames.map(getTemplateText)].includes(
+    currentReason,
+  );
+
+  const applyTemplate = text => {
+    if (!currentReason.includes(text)) {
+      const reason = hasTypedText ? `${currentReason}\n${text}` : text;
+      form.setValue('reason', reason, { shouldValidate: true });
+    }
+  };
 
   const renderTemplate = name => {
-    const text = t(`staff.templateTexts.${name}`, { lng: readerLanguage });
+    const text = getTemplateText(name);
     return (
       <FilterChip
         key={name}
         role="radio"
         label={t(`staff.templateLabels.${name}`)}
-        isSelected={typedReason === text}
-        onPress={() => form.setValue('reason', text, { shouldValidate: true })}
+        isSelected={currentReason.includes(text)}
+        onPress={() => applyTemplate(text)}
       />
     );
   };
@@ -44,6 +65,7 @@ const ReasonSheet = ({
   return (
     <ConfirmationSheet
       onConfirm={form.handleSubmit(({ reason }) => onConfirm(reason))}
+      hasUnsavedInput={hasTypedText}
       {...sheetProps}
     >
       {children}
@@ -55,7 +77,6 @@ const ReasonSheet = ({
         name="reason"
         label={t('staff.reason.label')}
         hint={hint}
-        maxLength={MAX_REASON_LENGTH}
         multiline
       />
     </ConfirmationSheet>
