@@ -8,6 +8,18 @@ import FieldMessage from './FieldMessage';
 
 export const CODE_LENGTH = 6;
 
+/** Digits entered after a complete `previousCode`, or a pasted whole code, replace it. */
+const extractCode = (text, previousCode) => {
+  const digits = text.replace(/\D/g, '');
+  const addedDigits = digits.startsWith(previousCode)
+    ? digits.slice(previousCode.length)
+    : '';
+  const isReplacement =
+    addedDigits.length >= CODE_LENGTH ||
+    (addedDigits !== '' && previousCode.length === CODE_LENGTH);
+  return (isReplacement ? addedDigits : digits).slice(0, CODE_LENGTH);
+};
+
 /** One transparent input over six cells, so that paste and autofill work. */
 const VerificationCodeField = ({ label, value, onChange, error }) => (
   <Column gap="sm">
@@ -29,9 +41,7 @@ const VerificationCodeField = ({ label, value, onChange, error }) => (
       <BareInput
         aria-label={label}
         value={value}
-        onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
-        }
+        onChangeText={text => onChange(extractCode(text, value))}
         autoComplete="one-time-code"
         inputMode="numeric"
         autoFocus

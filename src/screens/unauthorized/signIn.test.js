@@ -64,3 +64,26 @@ test('a new code cannot be requested during the countdown', async () => {
     screen.getByRole('button', { name: /sn sonra yeni kod/ }),
   ).toBeDisabled();
 });
+
+test.each([
+  ['000000', '123456', '123456'],
+  ['00', '123456', '123456'],
+  ['000000', '1', '1'],
+  ['00', '1', '001'],
+])('after %s, entering %s gives %s', async (previous, added, expected) => {
+  api.reply(
+    'POST /auth/verify',
+    createErrorBody('wrong_code', 'Kod hatalı.'),
+    422,
+  );
+  await openCodeScreen();
+  const input = screen.getByLabelText('6 haneli kod');
+  fireEvent.changeText(input, previous);
+  if (previous.length === 6) {
+    await screen.findByText('Kod hatalı.');
+  }
+
+  fireEvent.changeText(input, previous + added);
+
+  expect(input).toHaveDisplayValue(expected);
+});
