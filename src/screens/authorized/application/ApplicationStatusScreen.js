@@ -37,6 +37,7 @@ const ApplicationStatusScreen = ({ navigation }) => {
       footer={
         isRejected && (
           <ActionButton
+            requiresNetwork
             label={t('application.rejected.action')}
             onPress={openForm}
           />
