@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../components/icons/Icon';
+import CountBadge from '../components/view/CountBadge';
 import Touchable from '../components/view/Touchable';
 import Typography from '../components/view/Typography';
 import { palette, radius, spacing } from '../styles/theme';
-
-const MAX_BADGE_COUNT = 99;
 
 const TABS = {
   Home: { labelKey: 'common.tabs.home', icon: 'home-variant' },
@@ -39,18 +38,7 @@ const Tab = ({ name, badgeCount, isSelected, onPress }) => {
           size={24}
           color={isSelected ? 'accent' : 'foregroundMuted'}
         />
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <Typography
-              variant="captionStrong"
-              color="foregroundInverse"
-              align="center"
-              allowFontScaling={false}
-            >
-              {Math.min(badgeCount, MAX_BADGE_COUNT)}
-            </Typography>
-          </View>
-        )}
+        <CountBadge count={badgeCount} style={styles.badge} />
       </View>
       <Typography
         variant={isSelected ? 'captionStrong' : 'caption'}
@@ -100,16 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: palette.accent,
   },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    left: spacing.lg,
-    minWidth: 18,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 1,
-    borderRadius: radius.round,
-    backgroundColor: palette.statusError,
-  },
+  badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg },
 });
 
 export default TabBar;

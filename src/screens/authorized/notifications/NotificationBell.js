@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUnreadNotificationCount } from '../../../api/notifications';
+import CountBadge from '../../../components/view/CountBadge';
 import IconButton from '../../../components/view/IconButton';
-import UnreadBadge from './UnreadBadge';
+import { spacing } from '../../../styles/theme';
 
 /** A header button that opens the inbox and shows its unread count. */
 const NotificationBell = () => {
@@ -20,9 +22,13 @@ const NotificationBell = () => {
       label={label}
       onPress={() => navigation.navigate('Notifications')}
     >
-      <UnreadBadge count={unreadCount} isOverlay />
+      <CountBadge count={unreadCount} style={styles.badge} />
     </IconButton>
   );
 };
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: spacing.xs, right: 2 },
+});
 
 export default NotificationBell;

@@ -6,15 +6,9 @@ import Monogram from '../../../components/view/Monogram';
 import Row from '../../../components/view/Row';
 import StatusChip from '../../../components/view/StatusChip';
 import Typography from '../../../components/view/Typography';
+import { MEMBER_STATUS_TONES } from '../../../utils/members';
 
-const STATUS_TONES = {
-  new: 'neutral',
-  pending: 'warning',
-  approved: 'success',
-  rejected: 'error',
-  suspended: 'error',
-  staff: 'info',
-};
+const STATUS_TONES = { ...MEMBER_STATUS_TONES, new: 'neutral', staff: 'info' };
 
 const getDisplayStatus = ({ role, status, pharmacy }) => {
   if (role === 'staff') {

@@ -5,6 +5,7 @@ import Card from '../../../components/view/Card';
 import ListRow from '../../../components/view/ListRow';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import Typography from '../../../components/view/Typography';
+import { isTradingStatus } from '../../../utils/members';
 import LegalLinks from '../application/LegalLinks';
 import StockAlertsRow from '../stockAlerts/StockAlertsRow';
 import IbanCard from './IbanCard';
@@ -20,8 +21,7 @@ const ProfileScreen = ({ navigation }) => {
   const { data: member, refetch } = useMemberQuery();
   const { pharmacy } = member;
   const isStaff = member.role === 'staff';
-  const isTrader =
-    !isStaff && ['approved', 'suspended'].includes(member.status);
+  const isTrader = !isStaff && isTradingStatus(member.status);
 
   return (
     <ScreenLayout title={t('profile.title')} onRefresh={refetch}>

@@ -7,16 +7,15 @@ import DiscardGuard from '../../../components/modals/DiscardGuard';
 import ActionButton from '../../../components/view/ActionButton';
 import Notice from '../../../components/view/Notice';
 import ScreenLayout from '../../../components/view/ScreenLayout';
+import { isTradingStatus } from '../../../utils/members';
 import { createIdempotencyKey } from '../../../utils/text';
 import useRequestNotificationPermission from '../notifications/useRequestNotificationPermission';
 import OrderAttachmentField from './OrderAttachmentField';
 import useMessageLengthError from './useMessageLengthError';
 
-const STATUSES_WITH_ORDERS = ['approved', 'suspended'];
-
 const NewThreadScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const canAttachOrder = STATUSES_WITH_ORDERS.includes(useMember().status);
+  const canAttachOrder = isTradingStatus(useMember().status);
   const createThread = useCreateThread();
   const requestPermission = useRequestNotificationPermission();
   const inputRef = useRef();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import IconTile from '../../../components/icons/IconTile';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
+import CountBadge from '../../../components/view/CountBadge';
 import Monogram from '../../../components/view/Monogram';
 import Row from '../../../components/view/Row';
 import StatusChip from '../../../components/view/StatusChip';
@@ -10,7 +11,6 @@ import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import { countDaysUntil } from '../../../utils/dates';
 import { formatOrderNumber } from '../../../utils/text';
-import UnreadBadge from '../notifications/UnreadBadge';
 import { getMemberName } from './threadDisplay';
 import ThreadStateChip from './ThreadStateChip';
 
@@ -68,7 +68,7 @@ const ThreadCard = ({ thread, isStaffView = false }) => {
                     : excerpt}
                 </Typography>
               </Column>
-              <UnreadBadge count={unreadCount} />
+              <CountBadge count={unreadCount} />
             </Row>
           </Column>
           <Row wrap>

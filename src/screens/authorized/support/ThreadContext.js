@@ -4,17 +4,10 @@ import { StyleSheet } from 'react-native';
 import Column from '../../../components/view/Column';
 import ListRow from '../../../components/view/ListRow';
 import Monogram from '../../../components/view/Monogram';
-import StatusChip from '../../../components/view/StatusChip';
 import { palette, spacing } from '../../../styles/theme';
+import MemberStatusChip from '../staff/members/MemberStatusChip';
 import OrderRow from './OrderRow';
 import { getMemberName } from './threadDisplay';
-
-const MEMBER_STATUS_TONES = {
-  pending: 'warning',
-  approved: 'success',
-  rejected: 'error',
-  suspended: 'error',
-};
 
 /** The attached order and, for staff, the member. A row opens its screen if the audience has it. */
 const ThreadContext = ({ thread: { member, order }, isStaffView }) => {
@@ -40,12 +33,7 @@ const ThreadContext = ({ thread: { member, order }, isStaffView }) => {
           subtitle={
             member.pharmacy && `${member.pharmacy.city} · ${member.email}`
           }
-          trailing={
-            <StatusChip
-              label={t(`support.memberStatus.${member.status}`)}
-              tone={MEMBER_STATUS_TONES[member.status]}
-            />
-          }
+          trailing={<MemberStatusChip status={member.status} />}
           onPress={createOpenHandler('StaffMember', { memberId: member.id })}
         />
       )}

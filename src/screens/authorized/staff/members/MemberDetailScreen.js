@@ -8,13 +8,12 @@ import Divider from '../../../../components/view/Divider';
 import Notice from '../../../../components/view/Notice';
 import QueryContent from '../../../../components/view/QueryContent';
 import ScreenLayout from '../../../../components/view/ScreenLayout';
+import { isTradingStatus } from '../../../../utils/members';
 import DecisionHistory from './DecisionHistory';
 import MemberActivity from './MemberActivity';
 import MemberSummary from './MemberSummary';
 import PharmacyRecord from './PharmacyRecord';
 import SuspensionAction from './SuspensionAction';
-
-const TRADING_STATUSES = ['approved', 'suspended'];
 
 const MemberDetailScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ const MemberDetailScreen = ({ route }) => {
   const detailQuery = useMemberDetailQuery(memberId);
   const historyQuery = useDecisionHistoryQuery(memberId);
   const status = detailQuery.data?.member.status;
-  const hasTraded = TRADING_STATUSES.includes(status);
+  const hasTraded = isTradingStatus(status);
 
   return (
     <ScreenLayout

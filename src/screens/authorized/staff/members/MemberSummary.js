@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Monogram from '../../../../components/view/Monogram';
-import StatusChip from '../../../../components/view/StatusChip';
 import ItemSummary from '../queue/ItemSummary';
-
-const STATUS_TONES = {
-  pending: 'warning',
-  approved: 'success',
-  rejected: 'error',
-  suspended: 'error',
-};
+import MemberStatusChip from './MemberStatusChip';
 
 /** A member without a pharmacy has signed in and not yet applied. */
 const MemberSummary = ({ member, isExpanded }) => {
@@ -25,14 +18,7 @@ const MemberSummary = ({ member, isExpanded }) => {
           ? `${pharmacy.district}, ${pharmacy.city}`
           : t('staff.members.noApplication')
       }
-      trailing={
-        pharmacy && (
-          <StatusChip
-            tone={STATUS_TONES[status]}
-            label={t(`staff.members.status.${status}`)}
-          />
-        )
-      }
+      trailing={pharmacy && <MemberStatusChip status={status} />}
       isExpanded={isExpanded}
     />
   );

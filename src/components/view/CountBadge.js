@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Typography from '../../../components/view/Typography';
-import { palette, radius, spacing } from '../../../styles/theme';
+import { palette, radius, spacing } from '../../styles/theme';
+import Typography from './Typography';
 
 const MAX_COUNT = 99;
 
-/** With `isOverlay`, it sits on the top right corner of an IconButton. */
-const UnreadBadge = ({ count, isOverlay }) =>
+const CountBadge = ({ count, style }) =>
   count > 0 && (
-    <View aria-hidden style={[styles.badge, isOverlay && styles.overlay]}>
+    <View aria-hidden style={[styles.badge, style]}>
       <Typography
         variant="captionStrong"
         color="foregroundInverse"
@@ -27,7 +26,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: palette.statusError,
   },
-  overlay: { position: 'absolute', top: spacing.xs, right: 2 },
 });
 
-export default UnreadBadge;
+export default CountBadge;
