@@ -23,6 +23,7 @@ BODIES = {
     "/offers/<uuid:offer_id>": {"status": "paused"},
     "/orders/<uuid:order_id>/dispute": {"reason": "damaged", "note": "Kırık."},
     "/orders/<uuid:order_id>/dispute/answer": {"answer": "Sağlamdı."},
+    "/orders/<uuid:order_id>/invoice": {"upload_id": str(uuid4())},
     "/orders/<uuid:order_id>/rating": {"score": 5},
     "/orders/<uuid:order_id>/shipment": {"carrier_code": "turna", "parcel_count": 1},
     "/threads/<uuid:thread_id>": {"status": "closed"},
