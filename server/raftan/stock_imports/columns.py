@@ -33,8 +33,19 @@ FIELDS_AND_RANKS = {
     for field, names in COLUMN_NAMES.items()
     for rank, name in enumerate(names.split())
 }
-# A unit or remark, as in "Fiyat (TL)". A price without VAT is not the list price, so that stays.
-REMARK = re.compile(r"[(\[](?![^)\]]*(hari|excl|without))[^)\]]*[)\]]|\b(TL|TRY)\b", re.IGNORECASE)
+REMARK = re.compile(r"[(\[][^)\]]*[)\]]")
+LIRA = re.compile(r"\b(TL|TRY)\b", re.IGNORECASE)
+# The words that a number column's remark may consist of. "Fiyat (Alış)", "Price (EUR)" and
+# "Miktar (koli)" hold other numbers than the field's, so the seller has to map those.
+NEUTRAL_REMARKS = {
+    "qty": re.compile("(adet|ad|kutu|birim|stok|mevcut|pcs|pieces|units?|each|ea|boxes)*"),
+    "price": re.compile(
+        "(kdvdahil|kdvli|inc(l|luding)?vat|vatincl(uded)?|psf|satis|perakende|liste|etiket"
+        "|retail|list|sale|lira|adet|birim|kutu|perunit|unit|each)*"
+    ),
+}
+# Another currency, or "+ KDV", which means without VAT.
+OTHER_PRICE_SIGN = re.compile("[$€£+]")
 MAX_COLUMN_NAME_LENGTH = 60
 
 Mapping = dict[str, int]
@@ -53,11 +64,20 @@ def map_columns(titles: Sequence[str]) -> Mapping:
     """Return the column index of each field that `titles` names."""
     matches = []
     for index, title in enumerate(titles):
-        name = normalize_header(REMARK.sub("", title[:MAX_COLUMN_NAME_LENGTH]))
+        title = LIRA.sub("", title[:MAX_COLUMN_NAME_LENGTH])
+        name = normalize_header(REMARK.sub("", title))
         if name in FIELDS_AND_RANKS:
             field, rank = FIELDS_AND_RANKS[name]
-            matches.append((rank, index, field))
+            if not has_other_unit(title, field):
+                matches.append((rank, index, field))
     return {field: index for _, index, field in sorted(matches, reverse=True)}
+
+
+def has_other_unit(title: str, field: str) -> bool:
+    if field not in NEUTRAL_REMARKS:
+        return False
+    remark = normalize_header("".join(REMARK.findall(title)))
+    return bool(OTHER_PRICE_SIGN.search(title)) or not NEUTRAL_REMARKS[field].fullmatch(remark)
 
 
 def find_header(rows: Sequence[Sequence[str]]) -> Header | None:

@@ -127,11 +127,33 @@ def test_barcode_column_is_preferred_to_a_stock_code(preview_file):
     assert preview_file(content).json["mapping"]["gtin"] == 1
 
 
-@pytest.mark.parametrize("title", ["Alış Fiyatı", "Fiyat (KDV hariç)"])
+@pytest.mark.parametrize(
+    "title",
+    [
+        *("Alış Fiyatı", "Fiyat (Alış)", "Fiyat (KDV hariç)", "Fiyat (KDV'siz)", "Fiyat (+KDV)"),
+        *("Price (ex VAT)", "Price (EUR)", "Price $", "Fiyat (kuruş)"),
+    ],
+)
 def test_other_prices_are_not_the_list_price(preview_file, title):
     content = write_csv([[*HEADER[:5], title], build_line()])
 
     assert "price" not in preview_file(content).json["mapping"]
+
+
+@pytest.mark.parametrize(
+    "title", ["Fiyat (₺)", "FİYAT (TL, KDV DAHİL)", "Fiyat (PSF)", "Price [incl. VAT]", "Fiyat TL"]
+)
+def test_price_with_a_neutral_remark_is_recognized(preview_file, title):
+    content = write_csv([[*HEADER[:5], title], build_line()])
+
+    assert preview_file(content).json["mapping"]["price"] == 5
+
+
+@pytest.mark.parametrize(("title", "expected"), [("Miktar (Adet)", 4), ("Miktar (koli)", None)])
+def test_quantity_is_recognized_only_in_units(preview_file, title, expected):
+    content = write_csv([[*HEADER[:4], title, HEADER[5]], build_line()])
+
+    assert preview_file(content).json["mapping"].get("qty") == expected
 
 
 def test_unknown_header_offers_its_columns_for_mapping(preview_file):
