@@ -25,8 +25,11 @@ from raftan.offers.visibility import PUBLISHED_STATUSES, MarketConditions, publi
 
 
 def normalize_batch(batch: str) -> str:
-    """Return the form in which two batch numbers are compared."""
-    return batch.replace("İ", "I").upper()
+    """Return the form in which two batch numbers are compared.
+
+    Leading zeros do not count in a number, because a spreadsheet saves 00417 as 417.
+    """
+    return (batch.lstrip("0") or "0") if batch.isdigit() else batch.replace("İ", "I").upper()
 
 
 def get_terms(offer: Offer) -> ListingTerms:

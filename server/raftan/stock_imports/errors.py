@@ -58,6 +58,11 @@ TEXT_TOO_LONG = create_error_type(
     tr="“{text}…” çok uzun: en fazla {max_length} karakter olabilir.",
     en="“{text}…” is too long: the limit is {max_length} characters.",
 )
+AMBIGUOUS_BATCH = create_error_type(
+    "ambiguous_batch",
+    tr="Bu ürünün aynı tarihli bir ilanı var. Satır hangi parti?",
+    en="You already list this product with this expiry date. Which batch is this row?",
+)
 MISSING_EXPIRY = create_error_type(
     "missing_expiry", tr="Son kullanma tarihi eksik.", en="The expiry date is missing."
 )

@@ -42,6 +42,8 @@ class Inventory:
     # The columns of each offer, without the cost of an ORM instance.
     offers: dict[OfferKey, Row[Any]] = field(default_factory=dict)
     sold_units: dict[OfferKey, SoldUnits] = field(default_factory=dict)
+    # The batches of the seller's offers, by the key that a row without a batch would have.
+    batches_by_expiry: dict[OfferKey, list[str]] = field(default_factory=dict)
 
 
 def get_offer_key(gtin: str, batch: str, expiry_date: date) -> OfferKey:
@@ -67,7 +69,11 @@ def load_inventory(seller: Pharmacy, gtins: Collection[str], *, should_lock: boo
         for offer in session.execute(offers)
     }
     products_by_gtin = {product.gtin: product for product in products}
-    return Inventory(products_by_gtin, offers_by_key, load_sold_units(seller.id))
+    batches_by_expiry = defaultdict(list)
+    for offer in offers_by_key.values():
+        if offer.batch:
+            batches_by_expiry[get_offer_key(offer.gtin, "", offer.expiry_date)].append(offer.batch)
+    return Inventory(products_by_gtin, offers_by_key, load_sold_units(seller.id), batches_by_expiry)
 
 
 def load_sold_units(seller_id: UUID) -> dict[OfferKey, SoldUnits]:

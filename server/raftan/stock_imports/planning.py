@@ -1,6 +1,6 @@
 """Decides what an import does with each row. Preview and publishing share it; it runs no query."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Any
@@ -18,6 +18,7 @@ from raftan.stock_imports.inventory import Inventory, OfferKey, SoldUnits, get_o
 from raftan.stock_imports.rows import ParsedRow, StockItem
 
 REFUSALS = (PRODUCT_RESTRICTED, EXPIRY_TOO_SOON, errors.OUT_OF_STOCK)
+MAX_SUGGESTED_BATCH_COUNT = 5
 
 
 class RowStatus(StrEnum):
@@ -67,10 +68,32 @@ def plan_rows(
             subtract_sold_units(plan, row.item, inventory.sold_units.get(key) or SoldUnits())
             try:
                 validate_item(plan, row.item, conditions, row_numbers_by_key.get(key))
+                if not row.item.batch and plan.offer is None:
+                    refuse_listed_expiry(inventory.batches_by_expiry.get(key, []))
                 row_numbers_by_key[key] = row.source.number
             except ApiError as error:
                 plan.problems = [error.with_traceback(None)]
+    assign_drafts(plans, inventory)
     return sorted(plans, key=lambda plan: plan.parsed.source.number)
+
+
+def refuse_listed_expiry(listed_batches: list[str]) -> None:
+    """A row without a batch may count the units of an offer that has its product and expiry."""
+    if listed_batches:
+        details = {"readings": sorted(listed_batches)[:MAX_SUGGESTED_BATCH_COUNT]}
+        raise ApiError(errors.AMBIGUOUS_BATCH, field="batch", details=details)
+
+
+def assign_drafts(plans: Sequence[RowPlan], inventory: Inventory) -> None:
+    """Let a new batch complete the batchless draft of its expiry, unless a row updates that."""
+    assigned_ids = {plan.offer.id for plan in plans if plan.offer}
+    for plan in plans:
+        row = plan.parsed
+        if row.gtin and row.item and plan.status is RowStatus.NEW:
+            draft = inventory.offers.get(get_offer_key(row.gtin, "", row.item.expiry_date))
+            if draft and draft.id not in assigned_ids:
+                plan.offer = draft
+                assigned_ids.add(draft.id)
 
 
 def subtract_sold_units(plan: RowPlan, item: StockItem, sold_units: SoldUnits) -> None:

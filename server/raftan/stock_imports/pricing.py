@@ -56,10 +56,11 @@ def build_terms(
     if discounts := pricing.expiry_pricing:
         expiry_pricing = ExpiryPricing(discounts.steps, take_percent(discounts.min_price_percent))
     elif stored_expiry_pricing:
-        expiry_pricing = ExpiryPricing(
-            tuple(ExpiryStep(**step) for step in stored_expiry_pricing["steps"]),
-            min(stored_expiry_pricing["min_unit_price_kurus"], tiers[-1].unit_price_kurus),
-        )
+        # No tier may exceed the list price, so only a lower list price lowers the minimum.
+        min_price = min(stored_expiry_pricing["min_unit_price_kurus"], item.list_unit_price_kurus)
+        steps = tuple(ExpiryStep(**step) for step in stored_expiry_pricing["steps"])
+        expiry_pricing = ExpiryPricing(steps, min_price)
+        tiers = tuple(Tier(tier.min_qty, max(tier.unit_price_kurus, min_price)) for tier in tiers)
     return ListingTerms(
         item.batch,
         item.expiry_date,

@@ -2,7 +2,7 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any, cast
 
 from sqlalchemy import select
@@ -103,6 +103,8 @@ def store_plans(
             columns = dict(zip(OFFER_COLUMN_NAMES, plan.offer, strict=False))
             # The listing rules let an offer keep a stock of 0, but not change to it.
             offer = Offer(**columns | {"qty_available": plan.qty_available}, product=product)
+            # The stored spelling has the leading zeros that a spreadsheet may have dropped.
+            item = replace(item, batch=offer.batch or item.batch)
             terms = build_terms(item, plan.qty_available, pricing, offer.expiry_pricing)
             # A paused offer stays paused: the seller did not ask to resume it.
             should_publish = bool(item.batch) and offer.status is OfferStatus.DRAFT

@@ -5,7 +5,7 @@ from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 
 from raftan.app_context import get_settings
-from raftan.auth.access import get_current_member, get_current_pharmacy, require_approved
+from raftan.auth.access import get_current_pharmacy, get_member_key, require_approved
 from raftan.extensions import limiter
 from raftan.i18n import get_request_language
 from raftan.schema_fields import FILE_SCHEMA
@@ -19,7 +19,7 @@ blueprint = Blueprint("stock_imports", __name__)
 blueprint.before_request(raise_request_size_limit)
 
 limit_imports_per_member = limiter.limit(
-    lambda: get_settings().stock_import_rate_limit, key_func=lambda: str(get_current_member().id)
+    lambda: get_settings().stock_import_rate_limit, key_func=get_member_key
 )
 
 

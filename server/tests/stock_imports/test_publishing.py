@@ -96,6 +96,32 @@ def test_row_without_batch_stays_one_draft(publish_rows, product, get_listing):
     assert (listing["status"], listing["qty_available"]) == ("draft", 7)
 
 
+def test_row_with_a_batch_publishes_the_batchless_draft(publish_rows, product, get_listing):
+    publish_rows(build_rows({"batch": ""}))
+
+    publish_rows(build_rows())
+
+    listing = get_listing()
+    assert (listing["status"], listing["batch"]) == ("active", "B5542")
+
+
+@pytest.mark.parametrize("batches", [["", "B5542"], ["B5542", ""], ["B5542", "C1"]])
+def test_draft_is_updated_by_one_row_only(publish_rows, product, batches):
+    publish_rows(build_rows({"batch": ""}))
+
+    publish_rows(build_rows(*({"batch": batch} for batch in batches)))
+
+    assert sorted(offer.batch for offer in list_rows(Offer)) == sorted(batches)
+
+
+def test_row_without_batch_asks_whether_it_is_the_listed_one(publish_rows, product):
+    publish_rows(build_rows())
+
+    [row] = publish_rows(build_rows({"batch": ""})).json["skipped_rows"]
+
+    assert row["problems"][0]["readings"] == ["B5542"]
+
+
 def test_second_import_updates_the_offer(publish_rows, offer, get_listing):
     result = publish_rows(build_rows({"qty": "36", "price": "200", "expiry": "04/2031"})).json
 
@@ -104,6 +130,15 @@ def test_second_import_updates_the_offer(publish_rows, offer, get_listing):
     reload_row(offer)
     assert (offer.qty_available, offer.best_unit_price_kurus) == (36, 16_400)
     assert offer.expiry_date == date(2031, 4, 30)
+
+
+def test_batch_that_lost_its_leading_zeros_updates_the_offer(publish_rows, product, get_listing):
+    publish_rows(build_rows({"batch": "00417"}))
+
+    publish_rows(build_rows({"batch": "417", "qty": "7"}))
+
+    listing = get_listing()
+    assert (listing["batch"], listing["qty_available"]) == ("00417", 7)
 
 
 def test_every_chunk_is_stored(publish_rows, offer, monkeypatch):
@@ -198,3 +233,16 @@ def test_import_without_expiry_pricing_keeps_the_offers_own(publish_rows, produc
     publish_rows(build_rows({"qty": "12"}))
 
     assert get_listing()["expiry_pricing"] == {"steps": STEPS, "min_unit_price_kurus": 6000}
+
+
+@pytest.mark.parametrize(
+    ("price", "expected_tiers"), [("70", [(1, 6300), (5, 6000)]), ("50", [(1, 5000), (5, 5000)])]
+)
+def test_tiers_stop_at_the_offers_own_minimum_price(
+    publish_rows, product, get_listing, price, expected_tiers
+):
+    publish_rows(build_rows(), expiry_pricing={"steps": STEPS, "min_price_percent": 60})
+
+    publish_rows(build_rows({"price": price}))
+
+    assert list_prices(get_listing()["tiers"]) == expected_tiers
