@@ -33,11 +33,15 @@ LOAD_OFFER = joinedload(CartLine.offer, innerjoin=True).options(
     LOAD_SELLER, joinedload(Offer.product, innerjoin=True), selectinload(Offer.tiers)
 )
 
-# The fixed order also prevents deadlocks between locking reads.
+# The frequent statements are built once. The order of the lines also prevents deadlocks.
 ORDERED_LINES = select(CartLine).order_by(CartLine.added_at, CartLine.id)
-LOCK_LINES = with_row_lock(ORDERED_LINES.where(CartLine.member_id == bindparam("member_id")))
+MEMBER_LINES = ORDERED_LINES.where(CartLine.member_id == bindparam("member_id"))
+LOCK_LINES = with_row_lock(MEMBER_LINES)
+LINES_WITH_OFFERS_QUERY = MEMBER_LINES.options(LOAD_OFFER)
+OPEN_CHECKOUT_QUERY = select(Checkout).where(
+    Checkout.buyer_pharmacy_id == bindparam("buyer_id"), IS_OPEN
+)
 
-# Adding to the cart is frequent, so its two statements are built once.
 OFFER_AND_OTHER_LINE_COUNT_QUERY = (
     select(
         Offer,
@@ -69,15 +73,13 @@ def lock_lines(buyer: Pharmacy) -> Sequence[CartLine]:
 
 
 def get_cart(buyer: Pharmacy) -> Cart:
-    lines = session.scalars(select_lines(buyer).options(LOAD_OFFER)).all()
+    lines = session.scalars(LINES_WITH_OFFERS_QUERY, {"member_id": buyer.member_id}).all()
     try:
         shipping_fees = get_shipping_fees({line.offer.seller.city for line in lines}, buyer.city)
     except GatewayError as error:
         logger.warning("no shipping fees for destination=%s: %r", buyer.city, error)
         shipping_fees = {}
-    open_checkout = session.scalar(
-        select(Checkout).where(Checkout.buyer_pharmacy_id == buyer.id, IS_OPEN)
-    )
+    open_checkout = session.scalar(OPEN_CHECKOUT_QUERY, {"buyer_id": buyer.id})
     return Cart(group_by_seller(lines, buyer, shipping_fees), open_checkout)
 
 

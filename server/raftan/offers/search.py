@@ -15,7 +15,7 @@ from raftan.offers.search_queries import (
     select_cheapest_ids,
 )
 from raftan.offers.summaries import OfferSummary, load_offer_summaries
-from raftan.pagination import Page, paginate
+from raftan.pagination import Page
 
 # Up to this many matching products, reading all of their offers is the cheapest plan.
 MAX_NARROW_PRODUCT_COUNT = 1000
@@ -83,13 +83,7 @@ def load_page(
         offer_ids = select_cheapest_ids(tuple(filters), search.cursor, search.limit)
 
     parameters = filters | (match.parameters if match else {})
-    id_page = paginate(
-        offer_ids.params(parameters),
-        queries.sort_key,
-        search.cursor,
-        search.limit,
-        descending=queries.is_descending,
-    )
+    id_page = offer_ids.load_page(search.cursor, search.limit, **parameters)
     page = OfferSearchPage(
         load_offer_summaries(id_page.items),
         id_page.next_cursor,

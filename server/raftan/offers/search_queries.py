@@ -3,16 +3,15 @@
 from dataclasses import dataclass
 from enum import Enum, StrEnum, auto
 from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, any_, bindparam, func, select, true, tuple_
+from sqlalchemy import Select, any_, bindparam, func, select, true, tuple_
 
 from raftan.catalog.search import CATEGORY, NAME_CONDITION, NAME_RANK
 from raftan.models.catalog import Product
 from raftan.models.offers import Offer
 from raftan.offers.summaries import IS_ACTIVE
-from raftan.pagination import parse_cursor
+from raftan.pagination import KeysetQuery, parse_cursor
 
 MAX_RESULT_COUNT = 500
 
@@ -37,9 +36,7 @@ class TextPlan(Enum):
 
 @dataclass(frozen=True)
 class SearchQueries:
-    offer_ids: Select[UUID]
-    sort_key: list[SQLColumnExpression[Any]]
-    is_descending: bool
+    offer_ids: KeysetQuery[UUID]
     result_count: Select[int]
 
 
@@ -86,19 +83,20 @@ def build_search_queries(
     result_count = select(func.count()).select_from(capped_ids)
 
     if sort is not OfferSort.RELEVANCE:
-        sort_key = [SORT_COLUMNS[sort], Offer.id]
-        return SearchQueries(matching_ids, [*sort_key], sort is not OfferSort.PRICE, result_count)
+        sort_key = (SORT_COLUMNS[sort], Offer.id)
+        offer_ids = KeysetQuery(matching_ids, sort_key, descending=sort is not OfferSort.PRICE)
+        return SearchQueries(offer_ids, result_count)
 
     # With the products sorted first, only the offers of the first few are read.
     product_key = [NAME_RANK.label("rank"), Product.search_name, Product.id]
     products = select(*product_key).where(NAME_CONDITION).order_by(*product_key).subquery()
     ranked_ids = filtered_ids.join(products, Offer.product_id == products.c.id)
-    return SearchQueries(ranked_ids, [*products.c, *PRICE_KEY], False, result_count)
+    return SearchQueries(KeysetQuery(ranked_ids, [*products.c, *PRICE_KEY]), result_count)
 
 
 def select_cheapest_ids(
     filter_names: tuple[str, ...], cursor: str | None, limit: int
-) -> Select[UUID]:
+) -> KeysetQuery[UUID]:
     """Select the offers of the products that can appear on the next page of the price order.
 
     The n cheapest offers belong to the n products with the cheapest first offers.
@@ -122,4 +120,4 @@ def select_cheapest_ids(
         .order_by(*first_offer.c)
         .limit(limit + 1)
     )
-    return restrict_to_products(filtered_ids, product_ids)
+    return KeysetQuery(restrict_to_products(filtered_ids, product_ids), PRICE_KEY)
