@@ -112,6 +112,7 @@ const FollowForm = ({ products, maxPrices, onClose }) => {
           control={form.control}
           name="maxPrice"
           label={t('stockAlerts.sheet.maxPrice')}
+          placeholder={t('stockAlerts.card.anyPrice')}
           hint={t('stockAlerts.sheet.maxPriceHint')}
           onSubmitEditing={handleSubmit}
         />
