@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -63,16 +64,18 @@ const CardPage = ({ url }) => {
 /** Shows the provider's page. The result comes from the server's status, never from the page. */
 const CardPaymentScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const checkout = useCheckoutResult(route.params.checkoutId).data;
   const isPageOpen = Boolean(checkout) && isAwaitingCard(checkout);
   const hasFailed =
     Boolean(checkout) && !isPageOpen && checkout.status !== 'paid';
 
   useEffect(() => {
-    if (hasFailed) {
+    // goBack closes the top screen, which a notification may have opened above this one.
+    if (hasFailed && isFocused) {
       navigation.goBack();
     }
-  }, [hasFailed, navigation]);
+  }, [hasFailed, isFocused, navigation]);
 
   return (
     <ScreenLayout

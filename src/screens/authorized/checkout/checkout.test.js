@@ -102,6 +102,17 @@ test("a refusal returns to Checkout with the provider's reason", async () => {
   expect(await screen.findByText('Kart limiti yetersiz.')).toBeVisible();
 });
 
+test('an expired checkout leaves a screen above the card page open', async () => {
+  const checkout = buildCheckout();
+  await openCardPage(checkout);
+  await act(async () => navigationRef.navigate('Profile'));
+
+  reportChange({ ...checkout, status: 'cancelled' });
+
+  await screen.findByText('Sepete dön', { includeHiddenElements: true });
+  expect(navigationRef.getCurrentRoute().name).toBe('Profile');
+});
+
 test('a card page that failed to load can be loaded again', async () => {
   fireEvent(await openCardPage(buildCheckout()), 'error');
 
