@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../utils/dates';
 import {
   formatAmount,
+  formatBasisPoints,
   formatDecimal,
   formatDiscount,
   formatInteger,
@@ -16,6 +17,8 @@ const useFormatters = () => {
   return useMemo(
     () => ({
       formatAmount: amountKurus => formatAmount(amountKurus, language),
+      formatBasisPoints: basisPoints =>
+        formatBasisPoints(basisPoints, language),
       formatDate: (value, patternName) =>
         formatDate(value, patternName, language),
       formatDecimal: value => formatDecimal(value, language),

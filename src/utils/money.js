@@ -22,6 +22,9 @@ export const formatDecimal = (value, language) =>
 export const formatPercent = (percent, language) =>
   language === 'tr' ? `%${formatDecimal(percent, language)}` : `${percent}%`;
 
+export const formatBasisPoints = (basisPoints, language) =>
+  formatPercent(basisPoints / 100, language);
+
 /** Formats tenths of a percent with one decimal: 150 is "%15,0" in Turkish. */
 export const formatDiscount = (discountTenths, language) =>
   formatPercent((discountTenths / 10).toFixed(1), language);

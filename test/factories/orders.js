@@ -19,6 +19,7 @@ export const buildOrderLine = overrides => ({
   qty: 49,
   refunded_qty: 0,
   unit_price_kurus: 8500,
+  vat_percent: 20,
   total_kurus: 416500,
   ...overrides,
 });
@@ -52,6 +53,7 @@ export const buildPurchase = overrides => ({
   shipment: null,
   dispute: null,
   refund: null,
+  overpayment_refunds: [],
   rating: null,
   label_url: null,
   settlement: null,

@@ -26,6 +26,7 @@ class OrderLineSchema(Schema):
     qty = fields.Integer(required=True)
     refunded_qty = fields.Integer(required=True)
     unit_price_kurus = fields.Integer(required=True)
+    vat_percent = fields.Integer(required=True)
     total_kurus = fields.Integer(required=True)
 
 
@@ -136,6 +137,7 @@ class OrderSchema(OrderSummarySchema):
     shipment = fields.Nested(ShipmentSchema, required=True, allow_none=True)
     dispute = fields.Nested(DisputeSchema, required=True, allow_none=True)
     refund = fields.Nested(OrderTransferSchema, required=True, allow_none=True)
+    overpayment_refunds = fields.List(fields.Nested(OrderTransferSchema), required=True)
     rating = fields.Nested(RatingSchema, required=True, allow_none=True)
     label_url = fields.String(required=True, allow_none=True)
     settlement = fields.Nested(OrderSettlementSchema, required=True, allow_none=True)

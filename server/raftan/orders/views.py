@@ -1,5 +1,6 @@
 """Reads orders as one of their two parties sees them."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
@@ -102,12 +103,12 @@ class OrderView:
         return self.shipment.label_url if is_printable and self.shipment else None
 
     @property
-    def refund(self) -> Refund | None:
-        """For an order that was never paid, the refund of a charge that arrived too late."""
-        if self.order.paid_at is not None:
-            return self.order.refund
+    def overpayment_refunds(self) -> Sequence[Refund]:
+        """The refunds of the checkout's late, second or wrong charges, for the buyer only."""
+        if self.is_seller:
+            return []
         statement = select(Refund).filter_by(checkout_id=self.order.checkout_id, order_id=None)
-        return session.scalar(statement.order_by(Refund.created_at.desc()).limit(1))
+        return session.scalars(statement.order_by(Refund.created_at)).all()
 
     @property
     def payout_hold_reason(self) -> PayoutHoldReason | None:

@@ -1,23 +1,28 @@
 import pytest
 
 from dev.factories import OfferFactory, PharmacyFactory
-from dev.order_factories import (
-    create_order_with_status,
-)
+from dev.order_factories import create_order_with_status
 from raftan.database import session
 from raftan.models.members import MemberStatus
 from raftan.models.orders import Order
-from tests.support.checkout import abandon_checkout, open_checkout, pay_checkout
+from tests.support.checkout import (
+    abandon_checkout,
+    open_checkout,
+    pay_checkout,
+    retry_payment,
+    update_row,
+)
 from tests.support.database import list_rows, record_queries
 from tests.support.network import wait_until
-from tests.support.orders import (
-    DISPUTE_BODY,
-    SHIPMENT_BODY,
-)
+from tests.support.orders import DISPUTE_BODY, SHIPMENT_BODY
 
 
 def list_numbers(client, **query):
     return [order["number"] for order in client.get("/orders", query_string=query).json["items"]]
+
+
+def list_overpayments(detail):
+    return [refund["amount_kurus"] for refund in detail["overpayment_refunds"]]
 
 
 def test_purchases_are_listed_newest_first(create_client):
@@ -155,7 +160,30 @@ def test_cancelled_order_shows_the_refund_of_a_late_charge(get_as, create_client
     pay_checkout(checkout)
     [order] = list_rows(Order)
 
-    assert get_as(order.buyer, order)["refund"]["amount_kurus"] == 90_490
+    assert list_overpayments(get_as(order.buyer, order)) == [90_490]
+
+
+@pytest.mark.parametrize(("party", "expected_kurus"), [("buyer", [90_490]), ("seller", [])])
+def test_only_the_buyer_sees_the_refund_of_a_second_charge(
+    get_as, create_client, party, expected_kurus
+):
+    client = create_client(PharmacyFactory().member)
+    checkout = open_checkout(client, OfferFactory())
+    pay_checkout(retry_payment(client, checkout).json)
+
+    pay_checkout(checkout)
+    [order] = list_rows(Order)
+
+    assert list_overpayments(get_as(getattr(order, party), order)) == expected_kurus
+
+
+def test_line_keeps_the_vat_rate_of_its_sale(get_as):
+    offer = OfferFactory(product__vat_percent=10)
+    order = create_order_with_status("paid", offer=offer)
+
+    update_row(offer.product, vat_percent=20)
+
+    assert get_as(order.seller, order)["lines"][0]["vat_percent"] == 10
 
 
 def test_seller_sees_the_buyers_invoice_details(get_as):

@@ -14,7 +14,7 @@ const ClaimedUnitsField = ({ lines, value, onChange, error }) => {
   const initialQuantities = lines.length === 1 ? { [lines[0].id]: 1 } : {};
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <Column role="radiogroup">
         <ChoiceRow
           label={t('orders.dispute.wholeOrder')}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useCreateShipment, useShipmentQuotesQuery } from '../../../api/orders';
@@ -29,6 +29,14 @@ const CreateShipmentSheet = ({ order, onClose }) => {
   const selectedQuote =
     quotes.find(quote => quote.carrier_code === carrierCode) ?? quotes[0];
   const error = createShipment.error ?? quotesQuery.error;
+  const canShip = order.allowed_actions.includes('ship');
+
+  // After a timeout, the server's polling can find the label while the sheet still offers a retry.
+  useEffect(() => {
+    if (!canShip) {
+      onClose();
+    }
+  }, [canShip, onClose]);
 
   const handleSubmit = () =>
     selectedQuote

@@ -7,25 +7,21 @@ import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import OrderLineRow from './OrderLineRow';
 
-const BASIS_POINTS_PER_PERCENT = 100;
-
 const SellerDeductions = ({ settlement }) => {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
-  const formatRate = basisPoints =>
-    formatPercent(basisPoints / BASIS_POINTS_PER_PERCENT);
+  const { formatBasisPoints } = useFormatters();
   return (
     <>
       <AmountRow
         label={t('orders.amounts.commission', {
-          rate: formatRate(settlement.commission_basis_points),
+          rate: formatBasisPoints(settlement.commission_basis_points),
         })}
         amountKurus={-settlement.commission_kurus}
       />
       {settlement.withholding_kurus > 0 && (
         <AmountRow
           label={t('orders.amounts.withholding', {
-            rate: formatRate(settlement.withholding_basis_points),
+            rate: formatBasisPoints(settlement.withholding_basis_points),
           })}
           amountKurus={-settlement.withholding_kurus}
         />
@@ -49,7 +45,11 @@ const OrderAmountsCard = ({ order }) => {
   return (
     <Card>
       {order.lines.map(line => (
-        <OrderLineRow key={line.id} line={line} />
+        <OrderLineRow
+          key={line.id}
+          line={line}
+          showsVat={Boolean(settlement)}
+        />
       ))}
       <Divider />
       <Column gap="sm">

@@ -5,9 +5,10 @@ import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 
-const OrderLineRow = ({ line }) => {
+const OrderLineRow = ({ line, showsVat }) => {
   const { t } = useTranslation();
-  const { formatDate, formatInteger, formatKurus } = useFormatters();
+  const { formatDate, formatInteger, formatKurus, formatPercent } =
+    useFormatters();
   return (
     <Row gap="md">
       <PackageIllustration
@@ -25,6 +26,11 @@ const OrderLineRow = ({ line }) => {
             expiry: formatDate(line.expiry_date, 'numericMonth'),
           })}
         </Typography>
+        {showsVat && (
+          <Typography variant="caption" color="foregroundMuted">
+            {t('orders.line.vat', { rate: formatPercent(line.vat_percent) })}
+          </Typography>
+        )}
         {line.refunded_qty > 0 && (
           <Typography variant="captionStrong" color="statusWarning">
             {t('orders.line.refunded', {

@@ -103,6 +103,21 @@ const describeSale = ({
   };
 };
 
+const OverpaymentNotice = ({ refund }) => {
+  const { t } = useTranslation();
+  const { formatKurus } = useFormatters();
+  const kind = REFUND_KINDS[refund.status];
+  return (
+    <Notice
+      {...STYLES_BY_KIND[kind]}
+      title={t(`orders.noticeTitle.${kind}`, {
+        amount: formatKurus(refund.amount_kurus),
+      })}
+      message={t('orders.overpayment')}
+    />
+  );
+};
+
 /** Says where the money is, what happens next, and by when. */
 const OrderNotice = ({ order, onAction }) => {
   const { t } = useTranslation();
@@ -127,6 +142,9 @@ const OrderNotice = ({ order, onAction }) => {
         title={t(`orders.noticeTitle.${kind}`, values)}
         message={deadlineText ? `${message}\n${deadlineText}.` : message}
       />
+      {order.overpayment_refunds.map((refund, index) => (
+        <OverpaymentNotice key={index} refund={refund} />
+      ))}
       {isPurchase && order.allowed_actions.includes('cancel') && (
         <ActionButton
           isCompact

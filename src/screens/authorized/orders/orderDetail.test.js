@@ -5,6 +5,7 @@ import {
   buildSettlement,
   buildShipment,
 } from '../../../../test/factories/orders';
+import { getSocket } from '../../../../test/fakeSocket';
 import api, { createErrorBody } from '../../../../test/inMemoryApi';
 import { renderApp } from '../../../../test/renderApp';
 import navigationRef from '../../../navigation/navigationRef';
@@ -121,6 +122,38 @@ test('a failed refund is shown as delayed', async () => {
   expect(
     screen.getByText('₺4.229,90 tutarındaki iade gecikti.'),
   ).toBeOnTheScreen();
+});
+
+test('the refund of a second charge is shown on a paid order', async () => {
+  const refund = { amount_kurus: 422990, status: 'scheduled', sent_at: null };
+
+  await openOrder(buildPurchase({ overpayment_refunds: [refund] }));
+
+  expect(screen.getByText('₺4.229,90 kartınıza iade ediliyor.')).toBeVisible();
+});
+
+test("the seller sees each line's VAT rate for the invoice", async () => {
+  await openOrder(buildSale({ settlement: buildSettlement() }));
+
+  expect(screen.getByText('KDV %20 dahil')).toBeVisible();
+});
+
+test('the shipment sheet closes when the server finds the label', async () => {
+  await openShipmentSheet();
+
+  api.reply(
+    'GET /orders/{order_id}',
+    buildSale({
+      status: 'shipped',
+      shipment: buildShipment(),
+      allowed_actions: [],
+    }),
+  );
+  act(() => getSocket().emit('changed', { resource: 'orders' }));
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Koli sayısı')).not.toBeOnTheScreen(),
+  );
 });
 
 test('the chosen carrier survives a change of the parcel count', async () => {

@@ -9,15 +9,11 @@ import { formatOrderNumber } from '../../../utils/text';
 import AmountBreakdown from './AmountBreakdown';
 import PayoutStatusChip from './PayoutStatusChip';
 
-const BASIS_POINTS_PER_PERCENT = 100;
-
 const PayoutSheet = ({ payout, state, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatPercent } = useFormatters();
+  const { formatDate, formatBasisPoints } = useFormatters();
   const { order } = payout;
-  const formatRate = basisPoints =>
-    formatPercent(basisPoints / BASIS_POINTS_PER_PERCENT);
 
   const handleOpenOrder = () => {
     onClose();
@@ -53,13 +49,13 @@ const PayoutSheet = ({ payout, state, onClose }) => {
           [t('wallet.payout.refundedGoods'), -order.refunded_goods_kurus],
           [
             t('wallet.payout.commission', {
-              rate: formatRate(order.commission_basis_points),
+              rate: formatBasisPoints(order.commission_basis_points),
             }),
             -order.commission_kurus,
           ],
           [
             t('wallet.payout.withholding', {
-              rate: formatRate(order.withholding_basis_points),
+              rate: formatBasisPoints(order.withholding_basis_points),
             }),
             -order.withholding_kurus,
           ],

@@ -21,7 +21,7 @@ const calculateNetKurus = (priceKurus, vatPercent, configuration) =>
 
 const NetPriceNotice = ({ control, configuration }) => {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
+  const { formatBasisPoints } = useFormatters();
   const formatPriceRange = useFormatPriceRange();
   const values = useWatch({ control });
   const terms = parsePreviewTerms(values);
@@ -34,8 +34,8 @@ const NetPriceNotice = ({ control, configuration }) => {
     priceKurus => calculateNetKurus(priceKurus, vatPercent, configuration),
   );
   const rates = {
-    commission: formatPercent(configuration.commission_basis_points / 100),
-    withholding: formatPercent(configuration.withholding_basis_points / 100),
+    commission: formatBasisPoints(configuration.commission_basis_points),
+    withholding: formatBasisPoints(configuration.withholding_basis_points),
   };
 
   return (
