@@ -3,14 +3,10 @@ from datetime import UTC, date, datetime
 import pytest
 
 from dev.factories import OfferFactory
-from dev.order_factories import (
-    create_order_with_status,
-)
+from dev.order_factories import create_order_with_status
 from raftan.models.transfers import Payout
 from tests.support.database import list_rows
-from tests.support.orders import (
-    list_payout_amounts,
-)
+from tests.support.orders import list_payout_amounts
 
 
 @pytest.mark.parametrize("status", ["shipped", "delivered"])

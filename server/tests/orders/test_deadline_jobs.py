@@ -2,19 +2,13 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.order_factories import (
-    create_order_with_status,
-)
+from dev.order_factories import create_order_with_status
 from raftan.gateways.carrier import CarrierStatus
 from raftan.models.disputes import Dispute
 from raftan.models.orders import OrderStatus
 from raftan.orders.tasks import confirm_delivered_orders, resolve_stalled_orders
 from tests.support.database import list_rows, reload_row, run_concurrently
-from tests.support.orders import (
-    list_notification_bodies,
-    list_payout_amounts,
-    list_refund_amounts,
-)
+from tests.support.orders import list_notification_bodies, list_payout_amounts, list_refund_amounts
 
 REMINDER = "Bir sorun varsa şimdi bildirin. Otomatik onay günü 18 Ocak."
 # The tenth business day after Monday 11 January ends at midnight in Istanbul.

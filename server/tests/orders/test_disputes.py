@@ -5,9 +5,7 @@ from uuid import uuid4
 import pytest
 
 from dev.factories import OfferFactory, StaffFactory
-from dev.order_factories import (
-    create_order_with_status,
-)
+from dev.order_factories import create_order_with_status
 from raftan.database import session
 from raftan.errors import ApiError
 from raftan.models.disputes import DisputeResolution
@@ -16,12 +14,7 @@ from raftan.orders.tasks import confirm_delivered_orders
 from tests.support.database import reload_row
 from tests.support.files import create_jpeg, post_upload
 from tests.support.network import wait_until
-from tests.support.orders import (
-    DISPUTE_BODY,
-    build_claim,
-    list_payout_amounts,
-    list_refund_amounts,
-)
+from tests.support.orders import DISPUTE_BODY, build_claim, list_payout_amounts, list_refund_amounts
 
 
 @pytest.fixture

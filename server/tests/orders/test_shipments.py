@@ -3,17 +3,12 @@ from functools import partial
 
 import pytest
 
-from dev.order_factories import (
-    create_order_with_status,
-)
+from dev.order_factories import create_order_with_status
 from raftan.gateways.errors import GatewayTimeoutError
 from raftan.models.orders import OrderStatus
 from raftan.orders.tasks import poll_shipments
 from tests.support.database import reload_row
-from tests.support.orders import (
-    SHIPMENT_BODY,
-    list_label_counts,
-)
+from tests.support.orders import SHIPMENT_BODY, list_label_counts
 
 
 @pytest.fixture

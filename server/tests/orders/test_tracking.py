@@ -1,18 +1,13 @@
 import pytest
 
-from dev.order_factories import (
-    create_order_with_status,
-    set_carrier_status,
-)
+from dev.order_factories import create_order_with_status, set_carrier_status
 from raftan.gateways.carrier import CarrierStatus
 from raftan.models.orders import Order, OrderStatus
 from raftan.models.shipments import Shipment, ShipmentStatus
 from raftan.orders.tasks import poll_shipments
 from raftan.orders.tracking import apply_carrier_report
 from tests.support.database import list_rows, reload_row
-from tests.support.orders import (
-    DISPUTE_BODY,
-)
+from tests.support.orders import DISPUTE_BODY
 
 
 @pytest.fixture
