@@ -170,3 +170,15 @@ describe('the review', () => {
     expect(await screen.findByRole('tab', { name: 'Ana sayfa' })).toBeVisible();
   });
 });
+
+test('a rejected application cannot be corrected offline', async () => {
+  const { network } = await renderApp({
+    member: buildMember({ status: 'rejected', reject_reason: 'Eksik belge.' }),
+  });
+
+  await act(async () => network.setOnline(false));
+
+  expect(
+    screen.getByRole('button', { name: 'Başvuruyu düzelt' }),
+  ).toBeDisabled();
+});
