@@ -75,7 +75,7 @@ def match_line(text: str) -> LineMatch:
     ]
     if not candidates:
         status = MatchStatus.RESTRICTED if products else MatchStatus.NOT_FOUND
-    elif line.qty != clamp_qty(line):
+    elif is_quantity_doubtful(line, candidates[0]):
         status = MatchStatus.INVALID_QTY
     else:
         status = MatchStatus.MATCHED if is_certain else MatchStatus.UNCERTAIN
@@ -96,10 +96,18 @@ def find_products(description: str) -> tuple[list[Product], bool]:
 
 
 def has_quantity_in_name(product: Product, line: ParsedLine) -> bool:
-    if not line.quantity_text or BARCODE.search(line.description):
+    if not line.quantity_text or BARCODE.fullmatch(line.description):
         return False
     words = join_words(line.quantity_text)
     return join_words(product.name).count(words) > join_words(line.description).count(words)
+
+
+def is_quantity_doubtful(line: ParsedLine, product: Product) -> bool:
+    """A barcode matches whatever surrounds it, so a number beside it may be the real quantity."""
+    other_text, barcode_count = BARCODE.subn("", line.description)
+    numbers = set(re.findall(r"\b\d+\b", other_text))
+    has_other_number = barcode_count > 0 and not numbers <= set(re.findall(r"\b\d+", product.name))
+    return line.qty != clamp_qty(line) or line.has_several_quantities or has_other_number
 
 
 def join_words(text: str) -> str:
