@@ -104,8 +104,12 @@ def follow_products(pharmacy: Pharmacy, product_ids: list[UUID], **terms: int | 
             for product_id in set(product_ids)
         ]
     )
+    # An unchanged alert is not returned, so an offer that awaits the next scan still notifies it.
+    is_changed = StockAlert.max_unit_price_kurus.is_distinct_from(terms.get("max_unit_price_kurus"))
     statement = (
-        statement.on_conflict_do_update(index_elements=["product_id", "pharmacy_id"], set_=terms)
+        statement.on_conflict_do_update(
+            index_elements=["product_id", "pharmacy_id"], set_=terms, where=is_changed
+        )
         if terms
         else statement.on_conflict_do_nothing()
     )

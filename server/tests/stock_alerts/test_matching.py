@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from dev.factories import OfferFactory, ProductFactory
-from raftan.clock import get_current_time
+from dev.factories import OfferFactory, PharmacyFactory, ProductFactory
+from raftan.clock import get_current_date, get_current_time
 from raftan.database import session
 from raftan.models.members import MemberStatus
 from raftan.models.notifications import Notification
@@ -12,6 +12,7 @@ from raftan.models.offers import OfferStatus
 from raftan.stock_alerts import announcements
 from raftan.stock_alerts.tasks import match_stock_alerts
 from tests.support.database import list_rows, run_concurrently
+from tests.support.stock_imports import build_rows
 
 
 @pytest.fixture
@@ -103,6 +104,18 @@ def test_preexisting_offer_does_not_notify(follow_products, collect_notification
     assert collect_notifications() == []
 
 
+@pytest.mark.parametrize("max_price", [None, 8000])
+def test_saving_an_unchanged_alert_keeps_a_new_offers_notification(
+    follow_products, product, collect_notifications, max_price
+):
+    follow_products(product, max_unit_price_kurus=max_price)
+    OfferFactory(product=product)
+
+    follow_products(product, max_unit_price_kurus=max_price)
+
+    assert len(collect_notifications()) == 1
+
+
 @pytest.mark.parametrize("max_price", [None, 7000])
 def test_price_drop_of_an_old_offer_notifies(
     follow_products, change_price, collect_notifications, max_price
@@ -153,6 +166,23 @@ def test_offers_of_many_products_send_one_summary(follow_products, collect_notif
         "stock_alerts",
         None,
     )
+
+
+def test_repeated_stock_import_sends_one_summary(
+    create_client, follow_products, collect_notifications
+):
+    products = ProductFactory.create_batch(3)
+    follow_products(*products)
+    expiry = (get_current_date() + timedelta(days=400)).isoformat()
+    rows = build_rows(*({"gtin": product.gtin, "expiry": expiry} for product in products))
+    body = {"rows": rows, "tiers": [{"min_qty": 1, "discount_percent": 10}]}
+    seller_client = create_client(PharmacyFactory().member)
+    seller_client.post("/stock-imports", json=body)
+    collect_notifications()
+
+    seller_client.post("/stock-imports", json=body)
+
+    assert [item.title for item in collect_notifications()] == ["Beklediğiniz 3 ürün satışta"]
 
 
 def test_two_workers_notify_once(follow_products, product):
