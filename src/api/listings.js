@@ -12,18 +12,34 @@ import {
 
 export const LISTING_RESOURCES = ['listings', 'offers', 'home'];
 
+const MAX_BULK_OFFER_COUNT = 1000;
+
 /** @returns {Promise<Listing>} */
 const saveListing = ({ offerId, ...body }) =>
   offerId
     ? httpClient.patch(`/offers/${offerId}`, body)
     : httpClient.post('/offers', body);
 
-/** @returns {Promise<BulkResult>} */
-const changeStatuses = body =>
-  httpClient.post('/listings/status-changes', body);
+/**
+ * Sends any number of ids in consecutive requests. Each is idempotent, so a retry repeats them all.
+ * @returns {Promise<BulkResult>}
+ */
+const postBulkAction = async (url, { offer_ids: offerIds, ...fields }) => {
+  const total = { applied_count: 0, refusals: [] };
+  for (let start = 0; start < offerIds.length; start += MAX_BULK_OFFER_COUNT) {
+    const result = await httpClient.post(url, {
+      offer_ids: offerIds.slice(start, start + MAX_BULK_OFFER_COUNT),
+      ...fields,
+    });
+    total.applied_count += result.applied_count;
+    total.refusals.push(...result.refusals);
+  }
+  return total;
+};
 
-/** @returns {Promise<BulkResult>} */
-const changePrices = body => httpClient.post('/listings/price-changes', body);
+const changeStatuses = body => postBulkAction('/listings/status-changes', body);
+
+const changePrices = body => postBulkAction('/listings/price-changes', body);
 
 const useListingMutation = (mutationFn, options) =>
   useApiMutation({ mutationFn, invalidates: LISTING_RESOURCES, ...options });

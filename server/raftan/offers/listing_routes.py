@@ -52,7 +52,7 @@ def list_listings(**query: Any) -> seller_listings.ListingPage:
 @blueprint.arguments(schemas.ListingFilterSchema, location="query", as_kwargs=True)
 @blueprint.response(200, schemas.ListingIdsSchema)
 def list_listing_ids(**query: Any) -> dict[str, Sequence[UUID]]:
-    """Return the ids of the newest matching offers, as many as one bulk action takes."""
+    """Return the ids of the matching offers: the newest 50,000 at most."""
     return {"offer_ids": seller_listings.list_listing_ids(get_current_pharmacy(), **query)}
 
 

@@ -184,14 +184,18 @@ class ListingPageSchema(PageSchema):
 
 
 class ListingIdsSchema(Schema):
+    offer_ids = fields.List(fields.UUID(), required=True)
+
+
+class BulkRequestSchema(Schema):
     offer_ids = fields.List(fields.UUID(), required=True, validate=Length(max=MAX_BULK_OFFER_COUNT))
 
 
-class BulkStatusChangeSchema(ListingIdsSchema):
+class BulkStatusChangeSchema(BulkRequestSchema):
     action = create_enum_field(BulkAction, required=True)
 
 
-class BulkPriceChangeSchema(ListingIdsSchema):
+class BulkPriceChangeSchema(BulkRequestSchema):
     change_percent = create_integer_field(validate=[Range(-90, 100), NoneOf([0])])
     includes_list_price = fields.Boolean(required=True)
     idempotency_key = Text(100, required=True)

@@ -13,11 +13,11 @@ from raftan.database import get_one_or_404, session
 from raftan.models.catalog import Product
 from raftan.models.members import Pharmacy
 from raftan.models.offers import Offer, OfferStatus
-from raftan.offers.bulk_actions import MAX_BULK_OFFER_COUNT
 from raftan.offers.editing import is_listed_by
 from raftan.pagination import Page, paginate
 
 LISTING_STATUSES = (OfferStatus.ACTIVE, OfferStatus.PAUSED, OfferStatus.SOLD_OUT, OfferStatus.DRAFT)
+MAX_SELECTION_COUNT = 50_000
 LOAD_OPTIONS = (contains_eager(Offer.product), selectinload(Offer.tiers))
 
 
@@ -67,7 +67,7 @@ def list_listing_ids(seller: Pharmacy, q: str, status: OfferStatus | None) -> Se
         filter_by_status(select_listings(seller, q), status)
         .with_only_columns(Offer.id)
         .order_by(Offer.created_at.desc(), Offer.id.desc())
-        .limit(MAX_BULK_OFFER_COUNT)
+        .limit(MAX_SELECTION_COUNT)
     )
     return session.scalars(statement).all()
 

@@ -4,6 +4,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { createId } from '../../../../test/factories/common';
 import {
   buildListing,
   buildListingPage,
@@ -79,6 +80,31 @@ test('a bulk action lists what it skipped, with the reason', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Uygula' }));
 
   expect(await screen.findByText('Taban fiyat.')).toBeVisible();
+});
+
+test('selecting all reaches more listings than one request takes', async () => {
+  const offerIds = Array.from({ length: 1001 }, () => createId());
+  api.reply('GET /listings', buildListingPage([buildListing()]));
+  api.reply('GET /listings/ids', { offer_ids: offerIds });
+  api.replyWith('POST /listings/price-changes', ({ body }) => [
+    200,
+    { applied_count: body.offer_ids.length, refusals: [] },
+  ]);
+  await renderApp({ screenName: 'ListingSelection' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Tümünü seç' }));
+  await screen.findByText(/1001/);
+  fireEvent.press(screen.getByRole('button', { name: 'Fiyat değiştir' }));
+  fireEvent.changeText(screen.getByLabelText('Oran (%)'), '10');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Uygula' }));
+
+  await waitFor(() =>
+    expect(
+      api
+        .listRequests('POST /listings/price-changes')
+        .flatMap(request => request.body.offer_ids),
+    ).toEqual(offerIds),
+  );
 });
 
 test('publishing a draft from its menu asks for the notification permission', async () => {
