@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -34,6 +35,10 @@ const BottomSheet = ({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  // A tap outside is also how people hide the keyboard, which must not discard what they typed.
+  const handleBackdropPress = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
+
   return (
     <Modal
       transparent
@@ -49,7 +54,8 @@ const BottomSheet = ({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          testID="sheet-backdrop"
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
         <FadeInView

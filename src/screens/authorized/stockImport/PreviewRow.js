@@ -8,7 +8,8 @@ import useFormatters from '../../../hooks/useFormatters';
 import { palette, radius, spacing } from '../../../styles/theme';
 import { getRowName, ROW_STATUSES } from './rows';
 
-const describeStock = (t, formatters, { stock, existing_offer: offer }) => {
+const describeStock = (t, formatters, row) => {
+  const { number, stock, existing_offer: offer } = row;
   const { formatDate, formatInteger, formatKurus } = formatters;
   const formatChange = (field, formatValue) =>
     offer && offer[field] !== stock[field]
@@ -30,6 +31,7 @@ const describeStock = (t, formatters, { stock, existing_offer: offer }) => {
       }),
     stock.batch === '' && t('stockImport.row.noBatch'),
     offer?.status === 'paused' && t('stockImport.row.staysPaused'),
+    t('stockImport.row.title', { number }),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -7,7 +7,7 @@ import OfflineReason from '../../../components/view/OfflineReason';
 import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
 import CellField from './CellField';
-import { listRelatedRows, replaceRows } from './rows';
+import { applyCells, listRelatedRows, replaceRows } from './rows';
 
 /** Corrects or removes a row. The server parses the text, by the same rules as a file's. */
 const RowSheet = ({ initialRow, rows, onRowsChange, onClose }) => {
@@ -18,10 +18,9 @@ const RowSheet = ({ initialRow, rows, onRowsChange, onClose }) => {
 
   const handleSave = () =>
     mutation.mutate(
-      [
-        ...listRelatedRows(rows, row, cells.gtin),
-        { number: row.number, cells },
-      ].sort((first, second) => first.number - second.number),
+      [...listRelatedRows(rows, row, cells.gtin), applyCells(row, cells)].sort(
+        (first, second) => first.number - second.number,
+      ),
       {
         onSuccess: response => {
           const savedRow = response.rows.find(

@@ -44,6 +44,19 @@ export const countNewProducts = rows =>
 export const getRowName = row =>
   row.product_name ?? (row.cells.name || row.cells.gtin);
 
+/** `shipped_qty` belongs to a barcode and batch, and a row without `stock` has none yet. */
+export const applyCells = (row, cells) => {
+  const isSameBatch =
+    row.stock !== null &&
+    cells.gtin === row.cells.gtin &&
+    cells.batch === row.cells.batch;
+  return {
+    number: row.number,
+    cells,
+    shipped_qty: isSameBatch ? row.shipped_qty : undefined,
+  };
+};
+
 /** Returns the other rows that can become, or stop being, duplicates when `row` changes. */
 export const listRelatedRows = (rows, row, newGtinText = '') => {
   const newGtin = normalizeGtin(

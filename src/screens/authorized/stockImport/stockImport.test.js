@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   buildAmbiguousRow,
   buildImportPreview,
@@ -84,6 +85,29 @@ test('an update shows the stock before and after', async () => {
   expect(await screen.findByText(/^55 → 40 adet/)).toBeVisible();
 });
 
+test('a ready row shows its row number', async () => {
+  await openPreview([buildImportRow({ number: 14 })]);
+
+  expect(await screen.findByText(/· Satır 14$/)).toBeVisible();
+});
+
+test.each([
+  ['Adet', 7],
+  ['Parti', undefined],
+])(
+  'after a change of %s, the previewed shipped quantity is %s',
+  async (label, expectedQty) => {
+    await openPreview([buildImportRow({ shipped_qty: 7 })]);
+    await pressButton(/40 adet/);
+    fireEvent.changeText(screen.getByLabelText(label), '30');
+
+    await pressButton('Uygula');
+
+    const [row] = (await waitForRequest(ROWS_ROUTE)).body.rows;
+    expect(row.shipped_qty).toBe(expectedQty);
+  },
+);
+
 test('a missing column is asked for at once', async () => {
   await openPreview([buildAmbiguousRow()], { mapping: { gtin: 0 } });
 
@@ -105,6 +129,17 @@ test('a correction is checked with the other rows of its barcode alone', async (
     { number: 2, cells: { price: '1250.00' } },
     { number: 3 },
   ]);
+});
+
+test('a tap outside hides the keyboard and keeps the correction', async () => {
+  await openPreview([buildAmbiguousRow()]);
+  await pressButton(/hangi fiyat/);
+  fireEvent.changeText(screen.getByLabelText('Adet'), '30');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+  fireEvent.press(screen.getByTestId('sheet-backdrop'));
+
+  expect(screen.getByDisplayValue('30')).toBeOnTheScreen();
 });
 
 test('a row that is left out leaves the preview', async () => {
