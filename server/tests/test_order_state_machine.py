@@ -1,6 +1,7 @@
 """Random sequences of purchases, order actions, faults, jobs and elapsed time."""
 
-from collections import Counter
+import sys
+from collections import Counter, deque
 from contextlib import contextmanager
 from datetime import datetime, timedelta
 
@@ -22,6 +23,7 @@ from dev.seed import delete_all_rows
 from raftan.app_context import get_gateways, get_settings
 from raftan.clock import ISTANBUL
 from raftan.database import session
+from raftan.gateways.errors import GatewayError
 from raftan.models.checkout import Checkout, PaymentAttempt
 from raftan.models.orders import HELD_STATUSES, Order, OrderStatus
 from raftan.models.shipments import Shipment
@@ -32,10 +34,11 @@ from tests.support.database import list_rows, reload_row
 
 INITIAL_STOCK = 500
 STAFF_ACTIONS = ("refund", "release", "release_partly")
+CARRIER_STATUSES = {"scan": "in_transit", "deliver": "delivered", "return": "returned"}
+CARRIER_ERRORS = ("carrier_rejected", "carrier_unavailable")
 EXPECTED_REFUSALS = {
     "already_decided",
-    "carrier_rejected",
-    "carrier_unavailable",
+    "already_with_carrier",
     "invalid_quantities",
     "not_found",
     "order_action_not_allowed",
@@ -44,20 +47,20 @@ EXPECTED_REFUSALS = {
 REASON = {"reason": "Gerekçe"}
 # Independent random actions rarely get an order past its first status, so a rule draws a sequence.
 # The server refuses those that the order's status does not allow.
-action_sequences = st.sampled_from(
-    [
-        ("ship", "deliver", "dispute_unit", "accept"),
-        ("ship", "confirm", "dispute_order"),
-        ("ship", "dispute_order", "release_partly", "refund"),
-        ("ship", "dispute_unit", "refund", "release"),
-        ("ship", "dispute_order", "accept"),
-        ("ship", "deliver"),
-        ("ship", "return"),
-        ("ship",),
-        ("cancel_sale", "ship"),
-        ("cancel_purchase",),
-    ]
-)
+ACTION_SEQUENCES = [
+    ("ship", "deliver", "dispute_unit", "accept"),
+    ("ship", "confirm", "dispute_order"),
+    ("ship", "dispute_order", "release_partly", "refund"),
+    ("ship", "dispute_unit", "refund", "release"),
+    ("ship", "dispute_order", "accept"),
+    ("ship", "deliver"),
+    ("ship", "return"),
+    ("ship", "scan", "cancel_purchase"),
+    ("ship",),
+    ("cancel_sale", "ship"),
+    ("cancel_purchase",),
+]
+action_sequences = st.sampled_from(ACTION_SEQUENCES)
 indexes = st.integers(0, 5)
 
 
@@ -75,12 +78,24 @@ def list_held_orders():
     return sorted(orders, key=lambda order: (order.goods_total_kurus, order.created_at))
 
 
+def list_unsent_transfers():
+    return [row for row in list_rows(Refund) + list_rows(Payout) if row.status != "sent"]
+
+
+def list_job_errors(caplog):
+    """Jobs log and skip a failing row, so only the log shows an error that was not injected."""
+    errors = [record.exc_info[1] for record in caplog.records if record.exc_info]
+    return [error for error in errors if not isinstance(error, GatewayError)]
+
+
 class Marketplace(RuleBasedStateMachine):
-    def __init__(self, create_client, clock):
+    def __init__(self, create_client, clock, opening_sequences, outcomes):
         super().__init__()
         delete_all_rows()
         session.remove()
         self.clock = clock
+        self.opening_sequences = opening_sequences
+        self.outcomes = outcomes
         self.provider, self.carrier = get_gateways().payment, get_gateways().carrier
         # Odd prices, so that commission and withholding have to round.
         self.offers = [
@@ -118,15 +133,11 @@ class Marketplace(RuleBasedStateMachine):
         with current_app.app_context():
             run_jobs()
 
-    @initialize(
-        withholding_basis_points=st.sampled_from([100, 0, 175]),
-        actions=action_sequences,
-        faults=order_faults,
-    )
-    def start_market(self, withholding_basis_points, actions, faults):
+    @initialize(withholding_basis_points=st.sampled_from([100, 0, 175]), faults=order_faults)
+    def start_market(self, withholding_basis_points, faults):
         get_settings().withholding_basis_points = withholding_basis_points
         self.buy_offers({0: 7, 1: 3, 2: 5}, "paid", {})
-        self.act_on_order(0, actions, faults)
+        self.act_on_order(0, self.opening_sequences[0], faults)
 
     @rule(
         quantities=st.dictionaries(st.integers(0, 2), st.integers(1, 9), min_size=1),
@@ -142,9 +153,11 @@ class Marketplace(RuleBasedStateMachine):
             checkout_requests.add_to_cart(self.buyer, self.offers[index], qty)
         with self.inject_faults(faults):
             response = checkout_requests.submit_cart(self.buyer)
-            if response.status_code != 201 or not response.json["attempt"]["hosted_page_url"]:
+            if response.status_code != 201:
                 return
             checkout = response.json
+            if not checkout["attempt"]["hosted_page_url"]:
+                checkout = checkout_requests.retry_payment(self.buyer, checkout).json
             self.checkouts.append(checkout)
             if outcome == "declined":
                 self.provider.decline_card(checkout_requests.get_attempt_id(checkout), "Limit")
@@ -178,9 +191,10 @@ class Marketplace(RuleBasedStateMachine):
                 self.perform_action(orders[index % len(orders)], action)
 
     def perform_action(self, order, action):
-        if action in ("deliver", "return"):
-            for shipment in list_rows(Shipment, order_id=order.id, status="created"):
-                self.carrier.set_status(shipment.id, f"{action}ed")
+        if action in CARRIER_STATUSES:
+            for shipment in list_rows(Shipment, order_id=order.id):
+                if shipment.status in ("created", "in_transit"):
+                    self.carrier.set_status(shipment.id, CARRIER_STATUSES[action])
             self.run_periodic_jobs()
             return
         seller, line_id = self.sellers[order.seller_pharmacy_id], str(order.lines[0].id)
@@ -210,6 +224,8 @@ class Marketplace(RuleBasedStateMachine):
             ),
         }[action]
         response = client.post(url, json=body)
+        if response.status_code >= 400 and response.json["code"] in CARRIER_ERRORS:
+            response = client.post(url, json=body)
         assert response.status_code < 400 or response.json["code"] in EXPECTED_REFUSALS
 
     @rule(
@@ -259,19 +275,30 @@ class Marketplace(RuleBasedStateMachine):
             for order in list_rows(Order, status=OrderStatus.DISPUTED):
                 self.perform_action(order, "release")
             self.retry_failed_transfers({})
+            if not list_held_orders() and not list_unsent_transfers():
+                break
 
+        for order in list_rows(Order):
+            is_split = order.refunded_goods_kurus and order.withholding_kurus
+            self.outcomes.add("partial_refund_with_withholding" if is_split else order.status)
         assert list_violations() == []
         assert list_held_orders() == []
-        assert {row.status for row in list_rows(Refund) + list_rows(Payout)} <= {"sent"}
+        assert list_unsent_transfers() == []
+        # Hypothesis replays a failed example, which has to start with the same sequence.
+        if sys.exc_info()[1] is None:
+            self.opening_sequences.rotate(-1)
 
 
-def test_invariants_hold_after_every_step(create_client):
+def test_invariants_hold_after_every_step(create_client, caplog):
+    # Random draws miss some sequences, so each example starts with the next one.
+    opening_sequences = deque(ACTION_SEQUENCES)
+    outcomes = set()
     start_time = datetime(2027, 1, 11, 10, tzinfo=ISTANBUL)
     with time_machine.travel(start_time) as clock:
 
         def create_marketplace():
             clock.move_to(start_time)
-            return Marketplace(create_client, clock)
+            return Marketplace(create_client, clock, opening_sequences, outcomes)
 
         run_state_machine_as_test(
             create_marketplace,
@@ -281,8 +308,12 @@ def test_invariants_hold_after_every_step(create_client):
                 phases=[Phase.generate],
                 database=None,
                 deadline=None,
-                max_examples=12,
-                stateful_step_count=15,
+                max_examples=len(ACTION_SEQUENCES),
+                stateful_step_count=12,
                 suppress_health_check=[HealthCheck.too_slow],
             ),
         )
+
+    assert list_job_errors(caplog) == []
+    # Fails if a change to the rules stops the sequences from reaching an outcome.
+    assert outcomes == {"cancelled", "confirmed", "refunded", "partial_refund_with_withholding"}
