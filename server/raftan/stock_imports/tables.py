@@ -116,14 +116,19 @@ def search_header(rows: Iterable[Sequence[Cell]]) -> Header | None:
 def extract_table(
     rows: Iterable[Sequence[Cell]], header: Header, mapping: Mapping | None
 ) -> StockTable:
-    mapping = mapping or header.mapping
+    mapping = section_mapping = mapping or header.mapping
     examples: list[str] = []
     cells_by_row_number: dict[int, dict[str, str]] = {}
     for row_number, row in islice(enumerate(rows, start=1), header.first_data_index, None):
-        cells = select_cells(row, mapping)
+        cells = select_cells(row, section_mapping)
         if is_product(cells, row):
             cells_by_row_number[row_number] = cells
             examples = examples or format_row(row)
+        elif mapping == header.mapping and count_filled(list(cells.values())) >= 2:
+            # A second table's header can name the same fields in another order.
+            named_columns = map_columns(format_row(row))
+            if named_columns.keys() == mapping.keys():
+                section_mapping = named_columns
         if len(cells_by_row_number) > MAX_ROW_COUNT or row_number > MAX_SOURCE_ROW_COUNT:
             raise ApiError(errors.TOO_MANY_ROWS)
     if not cells_by_row_number:

@@ -56,6 +56,9 @@ VARIANTS = {
     "reversed_columns": write_csv([line[::-1] for line in TABLE]),
     "padded_cells": write_csv([[f" {cell}\xa0" for cell in line] for line in TABLE]),
     "repeated_header": write_csv([HEADER, *LINES[:2], [], ["Sayfa 2"], HEADER, *LINES[2:]]),
+    "second_table_in_another_order": write_csv(
+        [HEADER, *LINES[:2], *([*line[:4], line[5], line[4]] for line in [HEADER, *LINES[2:]])]
+    ),
     "total_rows": write_csv([*TABLE, ["Genel Toplam:", "", "", "", "1364", "1456,24"]]),
     "unlabelled_total": write_csv([*TABLE, ["", "", "", "", "1364", "1456,24"]]),
     "total_beside_table": write_csv(
