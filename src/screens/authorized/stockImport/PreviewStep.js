@@ -42,6 +42,7 @@ const PreviewStep = ({
   const [openRow, setOpenRow] = useState(null);
   const [filter, setFilter] = useState('all');
   const [hasEditedRows, setHasEditedRows] = useState(false);
+  const [initialPricing] = useState(pricing);
   const rowsByGroup = useMemo(() => groupRows(rows), [rows]);
   const rowsByFilter = { all: rows, ...rowsByGroup };
   const visibleRows = rowsByFilter[filter];
@@ -169,7 +170,9 @@ const PreviewStep = ({
           onClose={closeSheet}
         />
       )}
-      <DiscardGuard hasUnsavedInput={hasEditedRows} />
+      <DiscardGuard
+        hasUnsavedInput={hasEditedRows || pricing !== initialPricing}
+      />
     </ScreenLayout>
   );
 };

@@ -1,8 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ToggleRow from '../../../components/form/ToggleRow';
-import BottomSheet from '../../../components/modals/BottomSheet';
-import ActionButton from '../../../components/view/ActionButton';
+import ConfirmationSheet from '../../../components/modals/ConfirmationSheet';
 import Typography from '../../../components/view/Typography';
 import useValidatedForm from '../../../hooks/useValidatedForm';
 import ExpiryStepFields from '../listings/editor/ExpiryStepFields';
@@ -48,12 +47,12 @@ const PricingSheet = ({ pricing, onChange, onClose }) => {
     ));
 
   return (
-    <BottomSheet
+    <ConfirmationSheet
       title={t('stockImport.pricing.title')}
       onClose={onClose}
-      footer={
-        <ActionButton label={t('stockImport.apply')} onPress={handleApply} />
-      }
+      confirmLabel={t('stockImport.apply')}
+      onConfirm={handleApply}
+      hasUnsavedInput={form.formState.isDirty}
     >
       <Typography color="foregroundMuted">
         {t('stockImport.pricing.message')}
@@ -87,7 +86,7 @@ const PricingSheet = ({ pricing, onChange, onClose }) => {
           />
         </>
       )}
-    </BottomSheet>
+    </ConfirmationSheet>
   );
 };
 

@@ -161,6 +161,31 @@ test('tiers out of order are not applied', async () => {
   expect(await screen.findByText(/önceki kademeden az olamaz/)).toBeVisible();
 });
 
+describe('a changed tier', () => {
+  beforeEach(async () => {
+    await openPreview([buildImportRow()]);
+    await pressButton('Değiştir');
+    fireEvent.changeText(screen.getByLabelText('2. kademe indirim'), '20');
+  });
+
+  test('is kept when the seller declines to discard it', async () => {
+    await pressButton('Kapat');
+
+    await pressButton('Devam et');
+
+    expect(screen.getByLabelText('2. kademe indirim')).toHaveDisplayValue('20');
+  });
+
+  test('makes going back ask first', async () => {
+    await pressButton('Uygula');
+    await screen.findByText('5+ %20');
+
+    await pressButton('Geri');
+
+    expect(await screen.findByText('Değişiklikler silinsin mi?')).toBeVisible();
+  });
+});
+
 test('only ready rows are published, with their previewed shipped quantity', async () => {
   await openPreview([
     buildAmbiguousRow(),
