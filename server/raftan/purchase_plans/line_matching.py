@@ -20,6 +20,7 @@ from raftan.purchase_plans.line_parsing import ParsedLine, parse_line
 from raftan.purchase_plans.shopping_list import MAX_LINE_COUNT
 
 BARCODE = re.compile(r"\b\d{8,14}\b")
+SIZE_UNIT = "(?:ml|l|g|gr|mg)"
 SEARCH_LIMIT = 20
 MAX_CANDIDATE_COUNT = 4
 
@@ -66,7 +67,10 @@ def match_line(text: str) -> LineMatch:
         product for product in products if join_words(product.name) == join_words(line.description)
     ]
     products = exact_products or products
-    is_certain = len(products) == 1 and bool(exact_products or not (is_corrected or named_products))
+    is_certain = len(products) == 1 and bool(
+        exact_products
+        or not (is_corrected or named_products or is_other_variant(products[0], line))
+    )
 
     candidates = [
         product
@@ -100,6 +104,14 @@ def has_quantity_in_name(product: Product, line: ParsedLine) -> bool:
         return False
     words = join_words(line.quantity_text)
     return join_words(product.name).count(words) > join_words(line.description).count(words)
+
+
+def is_other_variant(product: Product, line: ParsedLine) -> bool:
+    """In "krem spf 30", the bare number stands where the name "Krem SPF 50" has another one."""
+    last_word = join_words(line.description).split()[-1]
+    number_after_word = rf" {re.escape(last_word)} \d+ (?!{SIZE_UNIT} )"
+    is_bare_number = line.quantity_text.strip().isdigit()
+    return is_bare_number and bool(re.search(number_after_word, join_words(product.name)))
 
 
 def is_quantity_doubtful(line: ParsedLine, product: Product) -> bool:

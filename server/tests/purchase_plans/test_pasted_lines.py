@@ -7,6 +7,7 @@ from raftan.purchase_plans.line_parsing import parse_line
 DROPS = "Vitanova D3 K2 Damla 20 ml"
 OMEGA = "Vitanova Omega 3"
 MASKS = "Medivera Cerrahi Maske 50 Adet"
+SUNSCREEN = "Dermalis Krem SPF 50"
 
 
 @pytest.mark.parametrize(
@@ -47,7 +48,7 @@ def test_line_is_split_into_description_and_quantity(text, description, qty):
 @pytest.fixture
 def catalog():
     ProductFactory(name=DROPS, gtin="08699999000010")
-    for name in (OMEGA, f"{OMEGA} Çocuk", MASKS):
+    for name in (OMEGA, f"{OMEGA} Çocuk", MASKS, SUNSCREEN):
         ProductFactory(name=name)
     ProductFactory(name="Örnekol Tablet", review_status=ProductReviewStatus.RESTRICTED)
 
@@ -70,6 +71,7 @@ def catalog():
         ("vitanova omega 3 x 3", "matched", 3, [OMEGA]),
         ("omega x 4", "uncertain", 4, [OMEGA, f"{OMEGA} Çocuk"]),
         ("maske 50 adet", "uncertain", 1, [MASKS]),
+        ("krem spf 30", "uncertain", 30, [SUNSCREEN]),
         ("vitanvoa damla x 2", "uncertain", 2, [DROPS]),
         ("d3 k2 damla x 0", "invalid_qty", 1, [DROPS]),
         ("d3 k2 damla x 10000", "invalid_qty", 9999, [DROPS]),
