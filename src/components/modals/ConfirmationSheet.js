@@ -9,6 +9,7 @@ import BottomSheet from './BottomSheet';
 const QuestionSheet = ({
   message,
   cancelLabel,
+  cancelButton,
   confirmLabel,
   isDestructive,
   isLoading,
@@ -20,12 +21,14 @@ const QuestionSheet = ({
   const footer = (
     <>
       <Row gap="md" align="stretch">
-        <ActionButton
-          fill
-          variant="secondary"
-          label={cancelLabel}
-          onPress={sheetProps.onClose}
-        />
+        {cancelButton ?? (
+          <ActionButton
+            fill
+            variant="secondary"
+            label={cancelLabel}
+            onPress={sheetProps.onClose}
+          />
+        )}
         <ActionButton
           fill
           variant={isDestructive ? 'danger' : 'primary'}
@@ -52,6 +55,7 @@ const QuestionSheet = ({
 /**
  * Asks before an irreversible action. `mutation` supplies the loading and error states. With
  * `hasUnsavedInput`, closing first asks in place of `children`, so their state belongs in the caller.
+ * `cancelButton` replaces the default one.
  */
 const ConfirmationSheet = ({
   mutation,

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreviewRows } from '../../../api/stockImports';
-import BottomSheet from '../../../components/modals/BottomSheet';
+import ConfirmationSheet from '../../../components/modals/ConfirmationSheet';
 import ActionButton from '../../../components/view/ActionButton';
-import OfflineReason from '../../../components/view/OfflineReason';
 import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
 import CellField from './CellField';
@@ -63,27 +62,15 @@ const RowSheet = ({ initialRow, rows, onRowsChange, onClose }) => {
     />
   );
 
-  const footer = (
-    <>
-      <Row gap="md" align="stretch">
-        <ActionButton
-          fill
-          requiresNetwork
-          variant="secondary"
-          label={t('stockImport.row.remove')}
-          disabled={mutation.isPending}
-          onPress={handleRemove}
-        />
-        <ActionButton
-          fill
-          requiresNetwork
-          label={t('stockImport.apply')}
-          isLoading={mutation.isPending}
-          onPress={handleSave}
-        />
-      </Row>
-      <OfflineReason />
-    </>
+  const removeButton = (
+    <ActionButton
+      fill
+      requiresNetwork
+      variant="secondary"
+      label={t('stockImport.row.remove')}
+      disabled={mutation.isPending}
+      onPress={handleRemove}
+    />
   );
 
   const usesCatalogName =
@@ -91,11 +78,16 @@ const RowSheet = ({ initialRow, rows, onRowsChange, onClose }) => {
     !row.problems.some(({ field }) => field === 'name');
 
   return (
-    <BottomSheet
+    <ConfirmationSheet
       title={t('stockImport.row.title', { number: row.number })}
       onClose={onClose}
-      error={mutation.error}
-      footer={footer}
+      mutation={mutation}
+      hasUnsavedInput={Object.keys(cells).some(
+        name => cells[name] !== row.cells[name],
+      )}
+      cancelButton={removeButton}
+      confirmLabel={t('stockImport.apply')}
+      onConfirm={handleSave}
     >
       {usesCatalogName ? (
         <Typography color="foregroundMuted">{row.product_name}</Typography>
@@ -117,7 +109,7 @@ const RowSheet = ({ initialRow, rows, onRowsChange, onClose }) => {
           hint: t('listings.stock.includesVat'),
         })}
       </Row>
-    </BottomSheet>
+    </ConfirmationSheet>
   );
 };
 

@@ -142,6 +142,16 @@ test('a tap outside hides the keyboard and keeps the correction', async () => {
   expect(screen.getByDisplayValue('30')).toBeOnTheScreen();
 });
 
+test('closing a corrected row asks first', async () => {
+  await openPreview([buildAmbiguousRow()]);
+  await pressButton(/hangi fiyat/);
+  fireEvent.changeText(screen.getByLabelText('Adet'), '30');
+
+  await pressButton('Kapat');
+
+  expect(screen.getByText('Değişiklikler silinsin mi?')).toBeOnTheScreen();
+});
+
 test('a row that is left out leaves the preview', async () => {
   await openPreview([buildAmbiguousRow()]);
   await pressButton(/hangi fiyat/);
