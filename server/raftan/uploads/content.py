@@ -32,8 +32,8 @@ UNSUPPORTED_FILE = ErrorType(
     422,
     "unsupported_file",
     LocalizedText(
-        tr="Bu dosyanın içeriği PDF veya JPG değil. Bir PDF ya da JPG seçin.",
-        en="The content of this file is not PDF or JPG. Choose a PDF or a JPG.",
+        tr="Bu dosyanın içeriği PDF veya JPG değil. Başka bir dosya seçin.",
+        en="The content of this file is not PDF or JPG. Choose another file.",
     ),
 )
 CORRUPT_FILE = ErrorType(

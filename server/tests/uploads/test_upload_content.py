@@ -47,7 +47,7 @@ def test_renamed_executable_is_refused(client):
 
     assert response.status_code == 422
     assert response.json["message"] == (
-        "Bu dosyanın içeriği PDF veya JPG değil. Bir PDF ya da JPG seçin."
+        "Bu dosyanın içeriği PDF veya JPG değil. Başka bir dosya seçin."
     )
 
 
