@@ -7,6 +7,7 @@ const {
 } = require('../support/fixtures');
 const {
   saveLoadedScreenshots,
+  saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
 } = require('../support/screenshots');
@@ -141,6 +142,35 @@ test('look-up', async ({ openApp }) => {
   await saveLoadedScreenshots(page, 'staff-product-lookup');
 });
 
+test('a change of pharmacy details', async ({ openApp }) => {
+  const page = await openConsole(openApp);
+  await callControl('/offers', {
+    seller__name: 'Yakamoz Eczanesi',
+    status: 'draft',
+  });
+  await pressButton(page, 'Üye veya ürün ara');
+  await openMember(page, 'yakamoz', 'Yakamoz Eczanesi');
+  await pressButton(page, 'Düzenle');
+  await saveLoadedScreenshots(page, 'staff-correct-pharmacy');
+  await saveOfflineScreenshot(page, 'staff-correct-pharmacy');
+
+  await page.getByLabel('Telefon', { exact: true }).fill('0555 000 00 42');
+  await page
+    .getByLabel('Açık adres')
+    .fill('Örnek Mahallesi, Liman Caddesi No: 12');
+  await pressButton(page, 'Kaydet');
+  await expect(findText(page, 'neden değiştiğini yazın')).toBeInViewport();
+  await saveScreenshot(page, 'staff-correct-pharmacy-invalid');
+
+  // The typing delay outlasts the 400 ms in which the button ignores a second press.
+  await page
+    .getByLabel('Gerekçe')
+    .pressSequentially('Eczane taşındı.', { delay: 40 });
+  await pressButton(page, 'Kaydet');
+  await findText(page, 'Açık adres:').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'staff-member-corrected');
+});
+
 test('the console in English', async ({ openApp }) => {
   const page = await openConsole(openApp, { language: 'en' });
   for (const [tab, , name] of QUEUES) {
@@ -153,4 +183,7 @@ test('the console in English', async ({ openApp }) => {
   await openMember(page, 'meric', 'Meriç Eczanesi');
   await expect(findText(page, 'Application approved')).toBeVisible();
   await saveScreenshot(page, 'staff-member-en');
+  await pressButton(page, 'Edit');
+  await expect(findText(page, 'New orders use these details')).toBeVisible();
+  await saveScreenshot(page, 'staff-correct-pharmacy-en');
 });

@@ -70,6 +70,7 @@ export const buildMemberDetail = overrides => ({
     status: 'approved',
     ...overrides,
   }),
+  version: 'version-1',
   activity: {
     active_offer_count: 12,
     unpaid_order_count: 1,

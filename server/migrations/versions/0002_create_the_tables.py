@@ -338,6 +338,7 @@ def upgrade() -> None:
                 "reject_iban",
                 "verify_phone",
                 "unverify_phone",
+                "correct_pharmacy",
                 "suspend_member",
                 "reinstate_member",
                 "approve_product",

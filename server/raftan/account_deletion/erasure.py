@@ -90,7 +90,7 @@ def withdraw_from_market(pharmacy: Pharmacy) -> None:
 def erase_pharmacy(pharmacy: Pharmacy) -> None:
     """Keep the name and tax number only if an order needs them as a financial record."""
     erase_order_details(pharmacy)
-    erase_decision_labels(pharmacy)
+    erase_decision_values(pharmacy)
     erase_decision_reasons(pharmacy)
     delete_owned_rows(PHARMACY_OWNER_COLUMNS, pharmacy.id)
     is_party = (Order.buyer_pharmacy_id == pharmacy.id) | (Order.seller_pharmacy_id == pharmacy.id)
@@ -124,15 +124,15 @@ def erase_order_details(pharmacy: Pharmacy) -> None:
         session.execute(statement, execution_options={"synchronize_session": False})
 
 
-def erase_decision_labels(pharmacy: Pharmacy) -> None:
-    """Erase the phone numbers and IBANs that the audit record of staff decisions quotes."""
+def erase_decision_values(pharmacy: Pharmacy) -> None:
+    """Erase the names, addresses, phone numbers and IBANs that staff decisions quote."""
     subject_ids = [pharmacy.id, *(change.id for change in pharmacy.iban_changes)]
     session.execute(
         update(StaffDecision)
         .where(
             StaffDecision.member_id == pharmacy.member_id, StaffDecision.subject_id.in_(subject_ids)
         )
-        .values(subject_label=None)
+        .values(subject_label=None, changes={})
     )
 
 

@@ -32,10 +32,7 @@ def submit_application(member: Member, license_upload_id: UUID, details: dict[st
 
     license_doc_path = replace_license_document(member, license_upload_id)
     pharmacy = member.pharmacy or Pharmacy()
-    if details["phone"] != pharmacy.phone:
-        pharmacy.phone_verified = False
-    for name, value in details.items():
-        setattr(pharmacy, name, value)
+    apply_pharmacy_details(pharmacy, details)
     pharmacy.license_doc_path = license_doc_path
     pharmacy.terms_accepted_at = get_current_time()
     if member.status is MemberStatus.REJECTED:
@@ -48,6 +45,14 @@ def submit_application(member: Member, license_upload_id: UUID, details: dict[st
     session.commit()
     session.expire(pharmacy, ["license_document"])
     return member
+
+
+def apply_pharmacy_details(pharmacy: Pharmacy, details: dict[str, Any]) -> None:
+    """Assign `details`. A different phone number resets `phone_verified`. The caller commits."""
+    if details["phone"] != pharmacy.phone:
+        pharmacy.phone_verified = False
+    for name, value in details.items():
+        setattr(pharmacy, name, value)
 
 
 def replace_license_document(member: Member, upload_id: UUID) -> str:

@@ -50,21 +50,14 @@ class Identifier(Text):
         return identifier
 
 
-class ApplicationRequestSchema(Schema):
+class PharmacyDetailsSchema(Schema):
+    """The fields of an application that staff can change after its approval."""
+
     name = Text(100, required=True)
-    license_no = Identifier(normalize_license_no, INVALID_LICENSE_NO)
-    tax_no = Identifier(normalize_tax_no, INVALID_TAX_NO)
     phone = Identifier(normalize_phone, INVALID_PHONE)
     city = Text(40, required=True)
     district = Text(40, required=True)
     address = Text(300, required=True)
-    iban = Identifier(normalize_iban, INVALID_IBAN)
-    license_upload_id = fields.UUID(required=True)
-    accepts_terms = fields.Boolean(
-        required=True,
-        validate=validate.Equal(True),
-        metadata={"description": "The applicant read the privacy notice and accepts the terms."},
-    )
 
     @validates_schema
     def validate_district(self, data: dict[str, Any], **_: Any) -> None:
@@ -72,6 +65,18 @@ class ApplicationRequestSchema(Schema):
             raise ValidationError([UNKNOWN_PROVINCE], "city")
         if data["district"] not in DISTRICTS_BY_PROVINCE[data["city"]]:
             raise ValidationError([UNKNOWN_DISTRICT], "district")
+
+
+class ApplicationRequestSchema(PharmacyDetailsSchema):
+    license_no = Identifier(normalize_license_no, INVALID_LICENSE_NO)
+    tax_no = Identifier(normalize_tax_no, INVALID_TAX_NO)
+    iban = Identifier(normalize_iban, INVALID_IBAN)
+    license_upload_id = fields.UUID(required=True)
+    accepts_terms = fields.Boolean(
+        required=True,
+        validate=validate.Equal(True),
+        metadata={"description": "The applicant read the privacy notice and accepts the terms."},
+    )
 
 
 class IbanCodeRequestSchema(Schema):

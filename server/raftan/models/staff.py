@@ -16,6 +16,7 @@ class StaffAction(StrEnum):
     REJECT_IBAN = "reject_iban"
     VERIFY_PHONE = "verify_phone"
     UNVERIFY_PHONE = "unverify_phone"
+    CORRECT_PHARMACY = "correct_pharmacy"
     SUSPEND_MEMBER = "suspend_member"
     REINSTATE_MEMBER = "reinstate_member"
     APPROVE_PRODUCT = "approve_product"

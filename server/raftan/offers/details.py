@@ -7,9 +7,11 @@ from uuid import UUID
 from sqlalchemy import Row, Select, bindparam, func, select
 from sqlalchemy.orm import Bundle, aliased, joinedload, selectinload
 
+from raftan.catalog.restrictions import is_review_required
 from raftan.database import session
 from raftan.errors import NOT_FOUND, ApiError
-from raftan.models.members import Pharmacy
+from raftan.models.catalog import Product, ProductReviewStatus
+from raftan.models.members import Member, MemberStatus, Pharmacy
 from raftan.models.offers import Offer, OfferStatus, PauseReason, PriceTier
 from raftan.offers.summaries import ACTIVE_STATUS, IS_ACTIVE, PRODUCT_BUNDLE
 from raftan.pagination import Page, paginate
@@ -39,8 +41,17 @@ def is_visible_to(offer: Row[*tuple[Any, ...]], viewer: Pharmacy) -> bool:
     if offer.seller.id == viewer.id:
         return offer.status is not OfferStatus.DELETED
     if offer.status is OfferStatus.PAUSED:
-        return offer.pause_reason in PUBLIC_PAUSE_REASONS
+        return offer.pause_reason in PUBLIC_PAUSE_REASONS and not is_withheld_by_staff(offer)
     return offer.status in (OfferStatus.ACTIVE, OfferStatus.SOLD_OUT)
+
+
+def is_withheld_by_staff(offer: Row[*tuple[Any, ...]]) -> bool:
+    """A paused offer keeps its `pause_reason` through a restriction, suspension or review."""
+    return (
+        offer.review_status is ProductReviewStatus.RESTRICTED
+        or offer.seller_status is MemberStatus.SUSPENDED
+        or (offer.review_status is ProductReviewStatus.PENDING and is_review_required())
+    )
 
 
 def build_detail_query() -> Select[*tuple[Any, ...]]:
@@ -60,6 +71,8 @@ def build_detail_query() -> Select[*tuple[Any, ...]]:
             Offer.list_unit_price_kurus,
             Offer.status,
             Offer.pause_reason,
+            Product.review_status,
+            Member.status.label("seller_status"),
             PRODUCT_BUNDLE,
             SELLER_BUNDLE,
             Bundle("tier", PriceTier.min_qty, PriceTier.unit_price_kurus),
@@ -67,6 +80,7 @@ def build_detail_query() -> Select[*tuple[Any, ...]]:
         )
         .join(Offer.product)
         .join(Offer.seller)
+        .join(Pharmacy.member)
         .outerjoin(Offer.tiers)
         .where(Offer.id == bindparam("offer_id"))
         .order_by(PriceTier.min_qty)

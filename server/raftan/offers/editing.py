@@ -25,10 +25,12 @@ def is_listed_by(seller: Pharmacy) -> ColumnElement[bool]:
 
 
 def lock_seller(seller: Pharmacy) -> None:
-    """Serialize the seller's listing changes with each other and with a suspension."""
+    """Serialize the seller's listing changes with each other and with staff decisions."""
     member = session.scalars(with_row_lock(select(Member).filter_by(id=seller.member_id))).one()
     if member.status is not MemberStatus.APPROVED:
         raise ApiError(FORBIDDEN)
+    # New offers copy the city, which staff may have changed since `seller` was loaded.
+    session.refresh(seller, ["city"])
 
 
 def commit_listing_changes(seller: Pharmacy) -> None:

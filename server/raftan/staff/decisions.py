@@ -40,6 +40,15 @@ def record_decision(
     publish_change(STAFF_ROOM, "staff", subject_id)
 
 
+def compute_changes(subject: object, values: dict[str, Any]) -> dict[str, Any]:
+    """Return [current value, new value] for each of `values` that differs from `subject`."""
+    return {
+        field: [getattr(subject, field), value]
+        for field, value in values.items()
+        if getattr(subject, field) != value
+    }
+
+
 def list_decisions(member_id: UUID, cursor: str | None, limit: int) -> Page[StaffDecision]:
     statement = (
         select(StaffDecision)

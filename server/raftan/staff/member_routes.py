@@ -7,9 +7,10 @@ from raftan.auth.access import get_current_member, require_staff
 from raftan.models.members import Member
 from raftan.models.staff import StaffDecision
 from raftan.pagination import Page, PageQuerySchema
-from raftan.staff import decisions, members, suspension
+from raftan.staff import decisions, members, pharmacy_corrections, suspension
 from raftan.staff.member_schemas import (
     MemberDetailSchema,
+    PharmacyCorrectionSchema,
     PhoneVerificationSchema,
     ReviewedMemberPageSchema,
     StaffDecisionPageSchema,
@@ -43,6 +44,15 @@ def get_member_detail(member_id: UUID) -> members.MemberDetail:
 def list_decisions(member_id: UUID, **query: Any) -> Page[StaffDecision]:
     """List the decisions about a member, newest first."""
     return decisions.list_decisions(member_id, **query)
+
+
+@blueprint.put("/staff/members/<uuid:member_id>/pharmacy")
+@require_staff
+@blueprint.arguments(PharmacyCorrectionSchema, as_kwargs=True)
+@blueprint.response(204)
+def correct_pharmacy(member_id: UUID, version: str, reason: str, **details: Any) -> None:
+    """Change the name, phone or address of an approved or suspended pharmacy."""
+    pharmacy_corrections.correct_pharmacy(get_current_member(), member_id, version, reason, details)
 
 
 @blueprint.post("/staff/members/<uuid:member_id>/phone-verification")

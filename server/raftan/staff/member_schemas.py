@@ -1,11 +1,12 @@
 from marshmallow import Schema, fields
 
 from raftan.i18n import Language
+from raftan.members.schemas import PharmacyDetailsSchema
 from raftan.models.members import MemberStatus
 from raftan.models.staff import StaffAction
 from raftan.pagination import PageSchema
 from raftan.schema_fields import Text, create_enum_field
-from raftan.staff.schemas import PharmacyReferenceSchema
+from raftan.staff.schemas import PharmacyReferenceSchema, ReasonedDecisionSchema
 from raftan.uploads.schemas import UploadSchema
 
 
@@ -82,8 +83,13 @@ class MemberActivitySchema(Schema):
 
 class MemberDetailSchema(Schema):
     member = fields.Nested(ReviewedMemberSchema, required=True)
+    version = fields.String(required=True, allow_none=True)
     record = fields.Nested(PharmacyRecordSchema, required=True, allow_none=True)
     activity = fields.Nested(MemberActivitySchema, required=True, allow_none=True)
+
+
+class PharmacyCorrectionSchema(PharmacyDetailsSchema, ReasonedDecisionSchema):
+    pass
 
 
 class PhoneVerificationSchema(Schema):

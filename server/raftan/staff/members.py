@@ -7,7 +7,8 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import contains_eager
 
 from raftan.database import get_one_or_404, session, with_row_lock
-from raftan.errors import ALREADY_DECIDED, ApiError
+from raftan.errors import ALREADY_DECIDED, ApiError, ErrorType
+from raftan.i18n import LocalizedText
 from raftan.models.members import Member, MemberRole, Pharmacy
 from raftan.models.offers import Offer, OfferStatus
 from raftan.models.orders import Order, OrderStatus
@@ -18,10 +19,19 @@ from raftan.realtime import get_member_room, publish_change
 from raftan.staff.decisions import record_decision
 from raftan.staff.member_search import match_member
 from raftan.staff.pharmacy_records import PharmacyRecord, load_pharmacy_records
-from raftan.staff.versions import verify_version
+from raftan.staff.versions import compute_version, verify_version
 
 # True from the payment until the carrier scans the label.
 IS_UNSHIPPED = Order.auto_cancel_at.is_not(None)
+
+NEVER_APPROVED = ErrorType(
+    409,
+    "never_approved",
+    LocalizedText(
+        tr="Bu üyenin başvurusu henüz onaylanmadı.",
+        en="This member's application has not been approved.",
+    ),
+)
 
 
 @dataclass(frozen=True)
@@ -37,6 +47,7 @@ class MemberActivity:
 @dataclass(frozen=True)
 class MemberDetail:
     member: Member
+    version: str | None
     record: PharmacyRecord | None
     activity: MemberActivity | None
 
@@ -57,9 +68,16 @@ def list_members(q: str, cursor: str | None, limit: int) -> Page[Member]:
 def get_member_detail(member_id: UUID) -> MemberDetail:
     member = get_one_or_404(select_members_with_pharmacy().where(Member.id == member_id))
     if member.pharmacy is None:
-        return MemberDetail(member, None, None)
+        return MemberDetail(member, None, None, None)
     [record] = load_pharmacy_records([member.pharmacy])
-    return MemberDetail(member, record, get_member_activity(member.pharmacy.id))
+    version = compute_pharmacy_version(member.pharmacy)
+    return MemberDetail(member, version, record, get_member_activity(member.pharmacy.id))
+
+
+def compute_pharmacy_version(pharmacy: Pharmacy) -> str:
+    return compute_version(
+        pharmacy.name, pharmacy.phone, pharmacy.city, pharmacy.district, pharmacy.address
+    )
 
 
 def get_member_activity(pharmacy_id: UUID) -> MemberActivity:
@@ -97,3 +115,11 @@ def lock_member_pharmacy(member_id: UUID) -> Pharmacy:
     """Lock the member, then the pharmacy. Every decision about an account starts here."""
     get_one_or_404(with_row_lock(select_members().where(Member.id == member_id)))
     return get_one_or_404(with_row_lock(select(Pharmacy).filter_by(member_id=member_id)))
+
+
+def lock_verified_pharmacy(member_id: UUID) -> Pharmacy:
+    """Lock an approved or suspended member, then the pharmacy."""
+    pharmacy = lock_member_pharmacy(member_id)
+    if pharmacy.verified_at is None:
+        raise ApiError(NEVER_APPROVED)
+    return pharmacy

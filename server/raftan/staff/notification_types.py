@@ -44,6 +44,13 @@ IBAN_REJECTED = create_account_type(
         en="Your payouts go to your current account. Reason: {reason}",
     ),
 )
+PHARMACY_CORRECTED = create_account_type(
+    LocalizedText(tr="Eczane bilgileriniz güncellendi", en="Your pharmacy's details were updated"),
+    LocalizedText(
+        tr="Yeni bilgiler bundan sonraki siparişlerde kullanılır. Gerekçe: {reason}",
+        en="The new details apply to orders placed from now on. Reason: {reason}",
+    ),
+)
 MEMBER_SUSPENDED = create_account_type(
     LocalizedText(tr="Üyeliğiniz askıya alındı", en="Your membership was suspended"),
     LocalizedText(tr="Gerekçe: {reason}", en="Reason: {reason}"),

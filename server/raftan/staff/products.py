@@ -18,7 +18,7 @@ from raftan.models.staff import StaffAction
 from raftan.offers.stock import lock_matching_offers
 from raftan.offers.visibility import release_product_offers, withdraw_product_offers
 from raftan.pagination import Page, paginate
-from raftan.staff.decisions import record_decision
+from raftan.staff.decisions import compute_changes, record_decision
 from raftan.staff.versions import compute_version, verify_version
 
 MAX_MATCH_COUNT = 50
@@ -84,11 +84,7 @@ def correct_product(
     product = lock_product(product_id)
     verify_version(compute_product_version(product), version)
     values = {"name": name, "category": category, "form": form, "vat_percent": vat_percent}
-    changes = {
-        field: [getattr(product, field), value]
-        for field, value in values.items()
-        if getattr(product, field) != value
-    }
+    changes = compute_changes(product, values)
     if not changes:
         return
     for field, value in values.items():

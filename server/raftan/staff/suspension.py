@@ -3,14 +3,13 @@
 from uuid import UUID
 
 from raftan.database import session
-from raftan.errors import ALREADY_DECIDED, ApiError, ErrorType
-from raftan.i18n import LocalizedText
+from raftan.errors import ALREADY_DECIDED, ApiError
 from raftan.models.members import Member, MemberStatus, Pharmacy
 from raftan.models.staff import StaffAction
 from raftan.offers.visibility import hide_seller_offers, restore_seller_offers
 from raftan.realtime import get_member_room, publish_change
 from raftan.staff.decisions import record_decision
-from raftan.staff.members import lock_member_pharmacy
+from raftan.staff.members import lock_verified_pharmacy
 from raftan.staff.notification_types import (
     MEMBER_REINSTATED,
     MEMBER_SUSPENDED,
@@ -18,15 +17,6 @@ from raftan.staff.notification_types import (
 )
 from raftan.staff.tasks import cancel_orders_of_suspended_members
 from raftan.task_queue import enqueue_after_commit
-
-NEVER_APPROVED = ErrorType(
-    409,
-    "never_approved",
-    LocalizedText(
-        tr="Bu üyenin başvurusu henüz onaylanmadı.",
-        en="This member's application has not been approved.",
-    ),
-)
 
 
 def suspend_member(staff: Member, member_id: UUID, reason: str) -> None:
@@ -51,9 +41,7 @@ def reinstate_member(staff: Member, member_id: UUID, reason: str) -> None:
 
 def change_member_status(member_id: UUID, status: MemberStatus) -> Pharmacy:
     """Lock a verified member and change its status. The caller commits."""
-    pharmacy = lock_member_pharmacy(member_id)
-    if pharmacy.verified_at is None:
-        raise ApiError(NEVER_APPROVED)
+    pharmacy = lock_verified_pharmacy(member_id)
     if pharmacy.member.status is status:
         raise ApiError(ALREADY_DECIDED)
     pharmacy.member.status = status

@@ -107,6 +107,7 @@ def add_account_history(client, pharmacy):
         action=StaffAction.VERIFY_PHONE,
         subject_id=pharmacy.id,
         subject_label=PHONE,
+        changes={"phone": ["+905550000000", PHONE]},
         reason=FREE_TEXT,
     )
     session.add_all([IbanChange(pharmacy=pharmacy, iban=REQUESTED_IBAN), decision])

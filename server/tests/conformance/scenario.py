@@ -136,7 +136,12 @@ def list_valid_values():
 
 def get_review_versions(staff_client):
     """Return the version that a staff decision must name, by the id of its subject."""
-    return {
+    pharmacy_versions = {
+        member["id"]: staff_client.get(f"/staff/members/{member['id']}").json["version"]
+        for member in list_items(staff_client, "members")
+        if member["status"] in (MemberStatus.APPROVED, MemberStatus.SUSPENDED)
+    }
+    return pharmacy_versions | {
         item["id"]: item["version"]
         for queue in REVIEW_QUEUES
         for item in list_items(staff_client, queue)

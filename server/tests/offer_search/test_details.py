@@ -1,6 +1,8 @@
 import pytest
 
 from dev.factories import OfferFactory, ProductFactory
+from raftan.models.catalog import ProductReviewStatus
+from raftan.models.members import MemberStatus
 from raftan.models.offers import OfferStatus, PauseReason
 from tests.support.database import record_queries
 
@@ -45,6 +47,31 @@ def test_visibility_to_a_buyer(buyer_client, status, pause_reason, expected_stat
     offer = OfferFactory(status=status, pause_reason=pause_reason)
 
     assert buyer_client.get(f"/offers/{offer.id}").status_code == expected_status_code
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"product__review_status": ProductReviewStatus.RESTRICTED},
+        {"product__review_status": ProductReviewStatus.PENDING},
+        {"seller__member__status": MemberStatus.SUSPENDED},
+    ],
+    ids=["restricted_product", "product_in_review", "suspended_seller"],
+)
+def test_seller_paused_offer_that_staff_withhold_is_not_found(buyer_client, fields):
+    offer = OfferFactory(status=OfferStatus.PAUSED, pause_reason=PauseReason.SELLER, **fields)
+
+    assert buyer_client.get(f"/offers/{offer.id}").status_code == 404
+
+
+def test_seller_sees_own_paused_offer_of_a_restricted_product(create_client):
+    offer = OfferFactory(
+        status=OfferStatus.PAUSED,
+        pause_reason=PauseReason.SELLER,
+        product__review_status=ProductReviewStatus.RESTRICTED,
+    )
+
+    assert create_client(offer.seller.member).get(f"/offers/{offer.id}").status_code == 200
 
 
 def test_seller_sees_own_draft(create_client):

@@ -26,3 +26,11 @@ export const useMemberDecision = (memberId, verdict, options) =>
       httpClient.post(`/staff/members/${memberId}/${verdict}`, body),
     ...options,
   });
+
+export const useCorrectPharmacy = (memberId, successMessage) =>
+  useDecision({
+    /** @param {import('../schema').components['schemas']['PharmacyCorrection']} correction */
+    mutationFn: correction =>
+      httpClient.put(`/staff/members/${memberId}/pharmacy`, correction),
+    successMessage,
+  });

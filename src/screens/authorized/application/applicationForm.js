@@ -10,6 +10,7 @@ import {
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_ADDRESS_LENGTH = 300;
+export const MAX_NUMBER_LENGTH = 24;
 
 const createDigitsSchema = (pattern, message) =>
   z.string().refine(text => pattern.test(removeSeparators(text)), message);
@@ -21,32 +22,41 @@ export const createIbanSchema = t =>
     .refine(normalizeIban, t('application.errors.ibanChecksum'))
     .transform(normalizeIban);
 
-export const createApplicationSchema = t =>
+/** The fields that staff can change after approval. */
+export const createPharmacyDetailsSchema = t =>
   z.object({
     name: z.string().trim().min(1, t('application.errors.name')),
+    phone: z.string().refine(normalizePhone, t('application.errors.phone')),
+    city: z.string().min(1, t('application.errors.city')),
+    district: z.string().min(1, t('application.errors.district')),
+    address: z.string().trim().min(1, t('application.errors.address')),
+  });
+
+export const createApplicationSchema = t =>
+  createPharmacyDetailsSchema(t).extend({
     license_no: createDigitsSchema(
       /^\d{5,10}$/,
       t('application.errors.licenseNo'),
     ),
     tax_no: createDigitsSchema(/^\d{10}$/, t('application.errors.taxNo')),
-    phone: z.string().refine(normalizePhone, t('application.errors.phone')),
-    city: z.string().min(1, t('application.errors.city')),
-    district: z.string().min(1, t('application.errors.district')),
-    address: z.string().trim().min(1, t('application.errors.address')),
     iban: createIbanSchema(t),
     documents: z.array(z.any()).length(1, t('application.errors.document')),
     accepts_terms: z.literal(true, t('application.errors.terms')),
   });
 
-/** `pharmacy` is the previous application, or null. */
-export const getApplicationDefaults = pharmacy => ({
+export const getPharmacyDetailsDefaults = pharmacy => ({
   name: pharmacy?.name ?? '',
-  license_no: pharmacy?.license_no ?? '',
-  tax_no: pharmacy?.tax_no ?? '',
   phone: formatPhone(pharmacy?.phone ?? ''),
   city: pharmacy?.city ?? '',
   district: pharmacy?.district ?? '',
   address: pharmacy?.address ?? '',
+});
+
+/** `pharmacy` is the previous application, or null. */
+export const getApplicationDefaults = pharmacy => ({
+  ...getPharmacyDetailsDefaults(pharmacy),
+  license_no: pharmacy?.license_no ?? '',
+  tax_no: pharmacy?.tax_no ?? '',
   iban: formatIban(pharmacy?.iban ?? ''),
   documents: pharmacy?.license_document ? [pharmacy.license_document] : [],
   accepts_terms: false,

@@ -9,10 +9,12 @@ import SectionHeading from '../../../../components/view/SectionHeading';
 import Typography from '../../../../components/view/Typography';
 import useFormatters from '../../../../hooks/useFormatters';
 import useProductFields from '../products/useProductFields';
+import usePharmacyFields from './usePharmacyFields';
 
 const APPROVAL = { name: 'check', tone: 'success' };
 const REJECTION = { name: 'close', tone: 'error' };
 const REFUND = { name: 'cash-refund', tone: 'info' };
+const CORRECTION = { name: 'pencil', tone: 'info' };
 
 const ACTION_ICONS = {
   approve_application: APPROVAL,
@@ -21,10 +23,11 @@ const ACTION_ICONS = {
   reject_iban: REJECTION,
   verify_phone: { name: 'phone-check', tone: 'success' },
   unverify_phone: { name: 'phone-remove', tone: 'neutral' },
+  correct_pharmacy: CORRECTION,
   suspend_member: { name: 'pause', tone: 'error' },
   reinstate_member: { name: 'play', tone: 'success' },
   approve_product: APPROVAL,
-  correct_product: { name: 'pencil', tone: 'info' },
+  correct_product: CORRECTION,
   restrict_product: { name: 'cancel', tone: 'error' },
   refund_dispute: REFUND,
   partially_refund_dispute: REFUND,
@@ -36,14 +39,16 @@ const DecisionRow = ({ decision }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const productFields = useProductFields();
+  const pharmacyFields = usePharmacyFields();
   const { action, created_at: createdAt } = decision;
+  const fields = action === 'correct_pharmacy' ? pharmacyFields : productFields;
   const title = [t(`staff.history.actions.${action}`), decision.subject_label]
     .filter(Boolean)
     .join(' · ');
   const time = `${formatDate(createdAt, 'dayAndYear')} ${formatDate(createdAt, 'time')}`;
 
   const renderChange = ([name, values]) => {
-    const { label, formatValue } = productFields[name];
+    const { label, formatValue } = fields[name];
     return (
       <Typography
         key={name}

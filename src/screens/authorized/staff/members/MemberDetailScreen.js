@@ -5,6 +5,7 @@ import {
 } from '../../../../api/staff/members';
 import Card from '../../../../components/view/Card';
 import Divider from '../../../../components/view/Divider';
+import LinkButton from '../../../../components/view/LinkButton';
 import Notice from '../../../../components/view/Notice';
 import QueryContent from '../../../../components/view/QueryContent';
 import ScreenLayout from '../../../../components/view/ScreenLayout';
@@ -15,7 +16,7 @@ import MemberSummary from './MemberSummary';
 import PharmacyRecord from './PharmacyRecord';
 import SuspensionAction from './SuspensionAction';
 
-const MemberDetailScreen = ({ route }) => {
+const MemberDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { memberId } = route.params;
   const detailQuery = useMemberDetailQuery(memberId);
@@ -26,6 +27,16 @@ const MemberDetailScreen = ({ route }) => {
   return (
     <ScreenLayout
       title={t('staff.members.title')}
+      headerAction={
+        hasTraded && (
+          <LinkButton
+            label={t('staff.correction.open')}
+            onPress={() =>
+              navigation.navigate('StaffPharmacyCorrection', { memberId })
+            }
+          />
+        )
+      }
       onRefresh={() =>
         Promise.all([detailQuery.refetch(), historyQuery.refetch()])
       }

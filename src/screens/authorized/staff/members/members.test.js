@@ -24,6 +24,12 @@ test('an applicant cannot be suspended', async () => {
   expect(screen.queryByRole('button', { name: 'Askıya al' })).toBeNull();
 });
 
+test("an applicant's details cannot be edited", async () => {
+  await openMember(buildMemberDetail({ status: 'pending' }));
+
+  expect(screen.queryByRole('button', { name: 'Düzenle' })).toBeNull();
+});
+
 test('a suspension says what happens to the money', async () => {
   await openMember(buildMemberDetail());
 
@@ -32,18 +38,21 @@ test('a suspension says what happens to the money', async () => {
   expect(screen.getByText(/satışları alıcılara iade edilir/)).toBeVisible();
 });
 
-test('the history shows the values of a correction', async () => {
+test.each([
+  ['correct_product', { vat_percent: [20, 10] }, 'KDV: %20 → %10'],
+  ['correct_pharmacy', { name: ['Moda', 'Liman'] }, 'Eczane adı: Moda → Liman'],
+])('the history shows the values of %s', async (action, changes, expected) => {
   const correction = {
     id: createId(),
-    action: 'correct_product',
+    action,
     subject_label: 'Dermalis Krem',
     reason: null,
-    changes: { vat_percent: [20, 10] },
+    changes,
     staff_email: 'agent@raftan.example',
     created_at: '2026-01-10T06:00:00+00:00',
   };
 
   await openMember(buildMemberDetail(), [correction]);
 
-  expect(await screen.findByText('KDV: %20 → %10')).toBeVisible();
+  expect(await screen.findByText(expected)).toBeVisible();
 });

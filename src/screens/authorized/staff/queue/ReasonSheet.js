@@ -1,25 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import FormTextField from '../../../../components/form/FormTextField';
 import ConfirmationSheet from '../../../../components/modals/ConfirmationSheet';
 import FilterChip from '../../../../components/view/FilterChip';
 import useValidatedForm from '../../../../hooks/useValidatedForm';
 import { spacing } from '../../../../styles/theme';
-
-const MAX_REASON_LENGTH = 500;
-
-const createSchema = t =>
-  z.object({
-    reason: z
-      .string()
-      .trim()
-      .min(1, t('staff.reason.required'))
-      .max(
-        MAX_REASON_LENGTH,
-        t('staff.reason.tooLong', { maxLength: MAX_REASON_LENGTH }),
-      ),
-  });
+import { createReasonSchema } from './reasonForm';
 
 /**
  * Confirms a decision that needs a reason, and calls `onConfirm(reason)`. A template fills the
@@ -34,7 +20,10 @@ const ReasonSheet = ({
   ...sheetProps
 }) => {
   const { t } = useTranslation();
-  const form = useValidatedForm(createSchema(t), { reason: '' });
+  const form = useValidatedForm(
+    createReasonSchema(t, t('staff.reason.required')),
+    { reason: '' },
+  );
   const currentReason = form.watch('reason').trim();
   const getTemplateText = name =>
     t(`staff.templateTexts.${name}`, { lng: readerLanguage });
