@@ -35,7 +35,11 @@ const TextField = ({
         aria-label={label}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          trailing && styles.beforeTrailing,
+          inputProps.multiline && styles.multiline,
+        ]}
         {...inputProps}
       />
       {trailing}
@@ -45,6 +49,7 @@ const TextField = ({
 
 const styles = StyleSheet.create({
   input: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 14 },
+  beforeTrailing: { paddingRight: 0 },
   multiline: {
     minHeight: 96,
     paddingVertical: spacing.md,

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import CalendarSheet from '../../../../components/form/CalendarSheet';
 import FormTextField from '../../../../components/form/FormTextField';
 import Column from '../../../../components/view/Column';
@@ -42,53 +42,57 @@ const StockFields = ({ form, minShelfLifeDays }) => {
     <Column gap="sm">
       <SectionHeading hasMarker title={t('listings.stock.title')} />
       <Row gap="md" align="flex-start">
-        <FormTextField
-          fill
-          control={control}
-          name="batch"
-          label={t('listings.stock.batch')}
-          maxLength={MAX_BATCH_LENGTH}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...getNextFieldProps('expiry_date')}
-        />
-        <FormattingField
-          fill
-          control={control}
-          name="expiry_date"
-          label={t('listings.stock.expiry')}
-          placeholder={t('listings.stock.expiryPlaceholder')}
-          formatText={formatExpiry}
-          inputMode="decimal"
-          trailing={
-            <IconButton
-              icon="calendar-blank-outline"
-              size={22}
-              color="foregroundMuted"
-              label={t('listings.stock.openCalendar')}
-              onPress={handleOpenCalendar}
-            />
-          }
-          {...getNextFieldProps('qty_available')}
-        />
+        <View style={styles.narrowField}>
+          <FormTextField
+            control={control}
+            name="batch"
+            label={t('listings.stock.batch')}
+            maxLength={MAX_BATCH_LENGTH}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...getNextFieldProps('expiry_date')}
+          />
+        </View>
+        <View style={styles.wideField}>
+          <FormattingField
+            control={control}
+            name="expiry_date"
+            label={t('listings.stock.expiry')}
+            placeholder={t('listings.stock.expiryPlaceholder')}
+            formatText={formatExpiry}
+            inputMode="decimal"
+            trailing={
+              <IconButton
+                icon="calendar-blank-outline"
+                size={22}
+                color="foregroundMuted"
+                label={t('listings.stock.openCalendar')}
+                onPress={handleOpenCalendar}
+              />
+            }
+            {...getNextFieldProps('qty_available')}
+          />
+        </View>
       </Row>
       <Row gap="md" align="flex-start">
-        <FormattingField
-          fill
-          control={control}
-          name="qty_available"
-          label={t('listings.stock.qty')}
-          inputMode="numeric"
-          {...getNextFieldProps('list_unit_price_kurus')}
-        />
-        <PriceField
-          fill
-          control={control}
-          name="list_unit_price_kurus"
-          label={t('listings.stock.listPrice')}
-          hint={t('listings.stock.includesVat')}
-          {...getNextFieldProps('tiers.0.unit_price_kurus')}
-        />
+        <View style={styles.narrowField}>
+          <FormattingField
+            control={control}
+            name="qty_available"
+            label={t('listings.stock.qty')}
+            inputMode="numeric"
+            {...getNextFieldProps('list_unit_price_kurus')}
+          />
+        </View>
+        <View style={styles.wideField}>
+          <PriceField
+            control={control}
+            name="list_unit_price_kurus"
+            label={t('listings.stock.listPrice')}
+            hint={t('listings.stock.includesVat')}
+            {...getNextFieldProps('tiers.0.unit_price_kurus')}
+          />
+        </View>
       </Row>
       {isCalendarOpen && (
         <CalendarSheet
@@ -107,5 +111,10 @@ const StockFields = ({ form, minShelfLifeDays }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  narrowField: { flex: 2 },
+  wideField: { flex: 3 },
+});
 
 export default StockFields;
