@@ -118,6 +118,7 @@ test('checkout and card page', async ({ openApp }) => {
   await pressButton(page, 'Kartla öde');
   await waitForCardPage(page);
   await saveLoadedScreenshots(page, 'card-payment');
+  await saveOfflineScreenshot(page, 'card-payment');
   await submitCardPage(page, 'Ret: limit yetersiz');
   await expect(page.getByRole('button', { name: 'Yeniden öde' })).toBeVisible();
   await saveLoadedScreenshots(page, 'checkout-refused');

@@ -15,6 +15,7 @@ const {
 } = require('../support/listings');
 const {
   saveLoadedScreenshots,
+  saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
 } = require('../support/screenshots');
@@ -73,6 +74,7 @@ test('the Selling tab and bulk actions', async ({ openApp }) => {
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(3).click();
   await saveLoadedScreenshots(page, 'listing-selection');
+  await saveOfflineScreenshot(page, 'listing-selection');
   await pressButton(page, 'Fiyat değiştir');
   await fillFields(page, { 'Oran (%)': '10' });
   await saveScreenshot(page, 'listing-selection-prices');
@@ -81,6 +83,10 @@ test('the Selling tab and bulk actions', async ({ openApp }) => {
   await pressSheetButton(page, 'Yayına al');
   await expect(findText(page, '1 ilan değişmedi')).toBeVisible();
   await saveScreenshot(page, 'listing-selection-refusals');
+  await pressSheetButton(page, 'Tamam');
+  await page.getByRole('searchbox').last().fill('bulunmayan');
+  await expect(findText(page, 'Eşleşen ilan yok')).toBeVisible();
+  await saveScreenshot(page, 'listing-selection-empty');
 });
 
 test('editing a listing', async ({ openApp }) => {
@@ -118,6 +124,7 @@ test('a new listing', async ({ openApp }) => {
 
   await pressButton(page, 'Yeni ilan');
   await saveLoadedScreenshots(page, 'listing-new');
+  await saveOfflineScreenshot(page, 'listing-new');
   await pressButton(page, 'Yayınla');
   await expect(findText(page, 'Barkodu okutun veya')).toBeVisible();
   await saveScreenshot(page, 'listing-new-invalid');
@@ -158,7 +165,11 @@ test('listings in English', async ({ openApp }) => {
   await openTab(page, 'Selling');
   await expect(findText(page, 'Lowest price drops')).toBeVisible();
   await saveScreenshot(page, 'selling-en');
+  await page.getByRole('button', { name: 'Select', exact: true }).click();
+  await page.getByRole('checkbox').click();
+  await saveLoadedScreenshots(page, 'listing-selection-en');
+  await pressButton(page, 'Back');
   await page.getByRole('button', { name: /^Dermalis/ }).click();
   await expect(findText(page, 'No other pharmacy')).toBeVisible();
-  await saveScreenshot(page, 'listing-editor-en');
+  await saveLoadedScreenshots(page, 'listing-editor-en');
 });

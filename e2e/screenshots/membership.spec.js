@@ -79,6 +79,27 @@ START_SCREENS.forEach(({ name, email }) =>
   }),
 );
 
+test('correcting an application', async ({ openApp }) => {
+  const page = await openApp('rejected@raftan.example');
+  await pressButton(page, 'Başvuruyu düzelt');
+  await saveLoadedScreenshots(page, 'application-correction');
+});
+
+test('application form and file viewer in English', async ({ openApp }) => {
+  const page = await openApp('rejected@raftan.example', { language: 'en' });
+  await pressButton(page, 'Correct the application');
+  await saveLoadedScreenshots(page, 'application-en');
+  await pressButton(page, /^View /);
+  await expect(page.getByRole('button', { name: 'Share' })).toBeEnabled();
+  await saveScreenshot(page, 'file-viewer-en');
+});
+
+test('orders of a suspended member', async ({ openApp }) => {
+  const page = await openApp('suspended@raftan.example');
+  await pressButton(page, /^Siparişler/);
+  await saveLoadedScreenshots(page, 'suspension-orders');
+});
+
 test('profile and account deletion', async ({ openApp }) => {
   const page = await openApp('seller@raftan.example');
   await pressButton(page, 'Profil');
@@ -103,11 +124,17 @@ test('IBAN change', async ({ openApp }) => {
   const page = await openApp(email);
   await pressButton(page, 'Profil');
   await pressButton(page, 'Değiştir');
+  await fillField(page, 'Yeni IBAN', 'TR59 9999');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot(page, 'iban-change-invalid');
   await fillField(page, 'Yeni IBAN', 'TR59 9999 8012 3456 7890 1234 56');
   await saveLoadedScreenshots(page, 'iban-change');
+  await saveOfflineScreenshot(page, 'iban-change');
   await pressButton(page, 'Onay kodu gönder');
   await expect(findText(page, 'E-postanıza bakın')).toBeVisible();
   await saveLoadedScreenshots(page, 'iban-change-code');
+  await saveOfflineScreenshot(page, 'iban-change-code');
   await fillField(page, '6 haneli kod', await readLatestCode(email));
   await saveScreenshotAt(page, 'Yeni IBAN inceleniyor', 'profile-iban-pending');
 });
@@ -120,8 +147,21 @@ test('profile in English', async ({ openApp }) => {
   await pressButton(page, 'Profile');
   await saveScreenshot(page, 'profile-en');
   await pressButton(page, 'Delete account');
+  await saveLoadedScreenshots(page, 'account-deletion-en');
   await pressButton(page, 'Delete my account');
   await saveScreenshot(page, 'account-deletion-confirm-en');
+});
+
+test('IBAN change in English', async ({ openApp }) => {
+  const { email } = await callControl('/pharmacies');
+  const page = await openApp(email, { language: 'en' });
+  await pressButton(page, 'Profile');
+  await pressButton(page, 'Change');
+  await fillField(page, 'New IBAN', 'TR59 9999 8012 3456 7890 1234 56');
+  await saveScreenshot(page, 'iban-change-en');
+  await pressButton(page, 'Send confirmation code');
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await saveScreenshot(page, 'iban-change-code-en');
 });
 
 test('staff profile', async ({ openApp }) => {

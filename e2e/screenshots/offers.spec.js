@@ -195,6 +195,9 @@ test('browsing in English', async ({ openApp }) => {
   await pressButton(page, /Liman Eczanesi/);
   await expect(findText(page, 'Active offers')).toBeVisible();
   await saveScreenshot(page, 'seller-en');
+  await openTab(page, 'Ratings');
+  await expect(findText(page, 'has no ratings yet')).toBeVisible();
+  await saveScreenshot(page, 'seller-ratings-empty-en');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await saveScreenshot(page, 'search-en');

@@ -1,4 +1,10 @@
-const { expect, findText, pressButton, test } = require('../support/fixtures');
+const {
+  expect,
+  findText,
+  openTab,
+  pressButton,
+  test,
+} = require('../support/fixtures');
 const { INVOICE_FILE, pickInvoiceFile } = require('../support/orderDocuments');
 const { openPurchase, openSale } = require('../support/orderScreens');
 const {
@@ -8,16 +14,14 @@ const {
 } = require('../support/screenshots');
 const { callControl } = require('../support/server');
 
-const scrollToText = (page, text) =>
-  findText(page, text)
-    .first()
-    .evaluate(element => element.scrollIntoView());
-
 test('order documents', async ({ openApp }) => {
   const order = await callControl('/orders', { status: 'paid' });
   const page = await openSale(openApp, order);
-  await scrollToText(page, 'Belgeler');
-  await saveLoadedScreenshots(page, 'order-documents');
+  await saveLoadedScreenshots(
+    page,
+    'order-documents',
+    findText(page, 'Paket fişi'),
+  );
   await saveOfflineScreenshot(page, 'order-documents');
 
   await pressButton(page, 'Fatura ekle');
@@ -28,14 +32,40 @@ test('order documents', async ({ openApp }) => {
   await expect(findText(page, 'Başka seç')).toBeVisible();
   await saveScreenshot(page, 'invoice-sheet');
   await pressButton(page, 'Alıcıya gönder');
-  await scrollToText(page, 'Faturayı değiştir');
-  await saveLoadedScreenshots(page, 'order-documents-invoice');
+  await saveLoadedScreenshots(
+    page,
+    'order-documents-invoice',
+    findText(page, 'Faturayı değiştir'),
+  );
 
   await pressButton(page, 'Geri');
   await expect(findText(page, 'Toplama listesi')).toBeVisible();
   await saveLoadedScreenshots(page, 'orders-pick-list');
 
   const buyerPage = await openPurchase(openApp, order);
-  await scrollToText(buyerPage, 'Belgeler');
-  await saveScreenshot(buyerPage, 'order-documents-buyer');
+  await saveScreenshot(
+    buyerPage,
+    'order-documents-buyer',
+    findText(buyerPage, 'Belgeler'),
+  );
+});
+
+test('order documents in English', async ({ openApp }) => {
+  const order = await callControl('/orders', { status: 'paid' });
+  const page = await openApp(order.seller.email, { language: 'en' });
+  await openTab(page, 'Orders');
+  await page.getByRole('tab', { name: 'Selling' }).first().click();
+  await expect(findText(page, 'Pick list')).toBeVisible();
+  await saveScreenshot(page, 'orders-pick-list-en');
+  await pressButton(page, /^Order \d/);
+  await saveLoadedScreenshots(
+    page,
+    'order-documents-en',
+    findText(page, 'Packing slip'),
+  );
+  await pressButton(page, 'Attach invoice');
+  await saveScreenshot(page, 'invoice-sheet-en');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Create shipment');
+  await saveLoadedScreenshots(page, 'order-shipment-en');
 });

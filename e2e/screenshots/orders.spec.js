@@ -14,6 +14,7 @@ const {
 } = require('../support/orderScreens');
 const {
   saveLoadedScreenshots,
+  saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
 } = require('../support/screenshots');
@@ -137,6 +138,7 @@ test('a partial dispute, then the rating', async ({ openApp }) => {
   await buyerPage.getByLabel('Sorunlu adet: Vitanova').fill('1');
   await buyerPage.getByLabel('Açıklama').fill('Bir şişe kırık geldi.');
   await saveLoadedScreenshots(buyerPage, 'report-problem');
+  await saveOfflineScreenshot(buyerPage, 'report-problem');
   const photo = await buyerPage.screenshot({ type: 'jpeg' });
   const fileChooser = buyerPage.waitForEvent('filechooser');
   await pressButton(buyerPage, 'Galeri');
@@ -150,6 +152,7 @@ test('a partial dispute, then the rating', async ({ openApp }) => {
   await pressButton(sellerPage, 'Yanıtla');
   await sellerPage.getByLabel('Yanıtınız').fill('Koliyi sağlam teslim ettik.');
   await saveLoadedScreenshots(sellerPage, 'answer-dispute');
+  await saveOfflineScreenshot(sellerPage, 'answer-dispute');
   await pressButton(sellerPage, 'Yanıtı gönder');
   await expect(findText(sellerPage, 'Satıcının yanıtı')).toBeVisible();
   await pressButton(sellerPage, 'Talebi kabul et');
@@ -187,4 +190,19 @@ test('orders in English', async ({ openApp }) => {
   await pressButton(page, 'Report problem');
   await expect(page.getByLabel('Description')).toBeVisible();
   await saveScreenshot(page, 'report-problem-en');
+});
+
+test('answering a dispute in English', async ({ openApp }) => {
+  const order = await callControl('/orders', { status: 'disputed' });
+  const page = await openApp(order.seller.email, { language: 'en' });
+  await openTab(page, 'Orders');
+  await page.getByRole('tab', { name: 'Selling' }).first().click();
+  await openFromList(page, order);
+  await saveLoadedScreenshots(page, 'order-disputed-en');
+  await pressButton(page, 'Answer');
+  await expect(page.getByLabel('Your answer')).toBeVisible();
+  await saveScreenshot(page, 'answer-dispute-en');
+  await pressButton(page, 'Send answer');
+  await expect(findText(page, 'Write your answer.')).toBeVisible();
+  await saveScreenshot(page, 'answer-dispute-invalid-en');
 });

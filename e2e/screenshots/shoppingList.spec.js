@@ -5,9 +5,14 @@ const {
   pressButton,
   test,
 } = require('../support/fixtures');
-const { createCartLine, createPaidOrder } = require('../support/orders');
+const {
+  createCartLine,
+  createPaidOrder,
+  createUnpaidOrder,
+} = require('../support/orders');
 const {
   saveLoadedScreenshots,
+  saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
 } = require('../support/screenshots');
@@ -26,6 +31,20 @@ const createBuyer = language =>
     name: 'Çınar Eczanesi',
     member__language: language,
   });
+
+const addListLine = async (buyer, product, qty) => {
+  const sendRequest = await createApiClient(buyer.email);
+  await sendRequest('POST', '/shopping-list/lines', {
+    lines: [{ product_id: product.id, qty }],
+  });
+};
+
+const openPurchasePlan = async (openApp, buyer) => {
+  const page = await openApp(buyer.email);
+  await pressButton(page, 'Eksik listesi');
+  await pressButton(page, 'En uygun sepeti bul');
+  return page;
+};
 
 const saveSheetScreenshot = async (page, buttonName, name) => {
   await pressButton(page, buttonName);
@@ -81,6 +100,8 @@ test('empty list, scanning and pasting', async ({ openApp }) => {
   await pressButton(page, 'Bitti');
 
   await pressButton(page, 'Yapıştır');
+  await saveLoadedScreenshots(page, 'shopping-list-paste');
+  await saveOfflineScreenshot(page, 'shopping-list-paste');
   await pressButton(page, 'Ürünleri bul');
   await saveLoadedScreenshots(page, 'shopping-list-paste-invalid');
   await reviewPastedText(page, 'Ürünler', 'Ürünleri bul');
@@ -95,10 +116,7 @@ test('English, with a cart and too little stock', async ({ openApp }) => {
     offer: { product__name: 'Tenora Gece Kremi 50 ml', qty_available: 12 },
     qty: 3,
   });
-  const sendRequest = await createApiClient(buyer.email);
-  await sendRequest('POST', '/shopping-list/lines', {
-    lines: [{ product_id: offer.product.id, qty: 20 }],
-  });
+  await addListLine(buyer, offer.product, 20);
   const page = await openApp(buyer.email, { language: 'en' });
 
   await pressButton(page, 'Shopping list');
@@ -108,6 +126,7 @@ test('English, with a cart and too little stock', async ({ openApp }) => {
   await saveLoadedScreenshots(page, 'purchase-plan-en');
   await pressButton(page, 'Back');
   await pressButton(page, 'Paste');
+  await saveScreenshot(page, 'shopping-list-paste-en');
   await reviewPastedText(page, 'Products', 'Find the products');
   await saveScreenshot(page, 'shopping-list-review-en');
 });
@@ -140,4 +159,26 @@ test('nothing to buy, and a plan stopped by the time limit', async ({
   await openPlan({ is_lowest: false });
   await expect(findText(page, 'Önerilen sepet')).toBeVisible();
   await saveScreenshot(page, 'purchase-plan-unproven');
+});
+
+test('a plan that buys a surplus', async ({ openApp }) => {
+  const buyer = await createBuyer('tr');
+  const { product } = await callControl('/offers', {
+    product__name: 'Tenora Dudak Balmı 15 ml',
+  });
+  await addListLine(buyer, product, 49);
+  const page = await openPurchasePlan(openApp, buyer);
+  await saveLoadedScreenshots(
+    page,
+    'purchase-plan-surplus',
+    findText(page, /49.*50 adet/),
+  );
+});
+
+test('a plan blocked by an open checkout', async ({ openApp }) => {
+  const { buyer, offer } = await createUnpaidOrder();
+  await addListLine(buyer, offer.product, 5);
+  const page = await openPurchasePlan(openApp, buyer);
+  await expect(page.getByRole('button', { name: 'Sepete git' })).toBeVisible();
+  await saveLoadedScreenshots(page, 'purchase-plan-open-checkout');
 });

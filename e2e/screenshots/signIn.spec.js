@@ -22,6 +22,7 @@ test('sign-in in Turkish', async ({ openApp }) => {
   await pressButton(page, 'Giriş kodu gönder');
   await page.getByLabel('6 haneli kod').fill('123');
   await saveLoadedScreenshots(page, 'sign-in-code');
+  await saveOfflineScreenshot(page, 'sign-in-code');
   await page.getByLabel('6 haneli kod').fill('123456');
   await expect(page.getByText('Kod hatalı')).toBeVisible();
   await saveScreenshot(page, 'sign-in-code-invalid');

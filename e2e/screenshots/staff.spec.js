@@ -133,6 +133,9 @@ test('look-up', async ({ openApp }) => {
   await saveSheetScreenshots(page, 'Üyeliği aç', 'staff-reinstate');
   await pressButton(page, 'Geri');
 
+  await page.getByRole('searchbox').fill('bulunmayan');
+  await expect(findText(page, 'Eşleşen kayıt yok')).toBeVisible();
+  await saveScreenshot(page, 'staff-lookup-empty');
   await page.getByRole('searchbox').fill('');
   await page.getByRole('tab', { name: 'Ürünler', exact: true }).click();
   await expect(findText(page, 'Bir ürün arayın')).toBeVisible();
@@ -179,7 +182,10 @@ test('the console in English', async ({ openApp }) => {
     await waitUntilActivated(page);
     await saveScreenshot(page, `${name}-en`);
   }
+  await openTab(page, /^Support/);
+  await saveLoadedScreenshots(page, 'support-inbox-en');
   await pressButton(page, 'Find a member or product');
+  await saveLoadedScreenshots(page, 'staff-lookup-en');
   await openMember(page, 'meric', 'Meriç Eczanesi');
   await expect(findText(page, 'Application approved')).toBeVisible();
   await saveScreenshot(page, 'staff-member-en');

@@ -7,6 +7,7 @@ const {
 } = require('../support/fixtures');
 const {
   saveLoadedScreenshots,
+  saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
 } = require('../support/screenshots');
@@ -21,15 +22,18 @@ const ORDER_QUESTION =
   'Kargo üç gündür aktarma merkezinde görünüyor, yardımcı olur musunuz?';
 
 /** Creates a buyer with a closed, a waiting and an answered thread. */
-const createConversations = async () => {
-  const buyer = await callControl('/pharmacies', { name: 'Ihlamur Eczanesi' });
+const createConversations = async (language = 'tr') => {
+  const buyer = await callControl('/pharmacies', {
+    name: 'Ihlamur Eczanesi',
+    member__language: language,
+  });
   const order = await callControl('/orders', {
     status: 'shipped',
     buyer_id: buyer.id,
   });
   await callControl('/orders', { status: 'confirmed', buyer_id: buyer.id });
   const staffEmail = (await callControl('/staff')).email;
-  const client = await createApiClient(buyer.email);
+  const client = await createApiClient(buyer.email, language);
   const staff = await createApiClient(staffEmail);
 
   const closedThread = await createThread(
@@ -87,6 +91,7 @@ test('support threads in Turkish', async ({ openApp }) => {
     .click();
   await expect(findText(page, 'İlgili sipariş')).toBeHidden();
   await saveLoadedScreenshots(page, 'new-thread');
+  await saveOfflineScreenshot(page, 'new-thread');
 });
 
 test('notification inbox in Turkish', async ({ openApp }) => {
@@ -111,7 +116,7 @@ test('empty support and notification lists', async ({ openApp }) => {
 });
 
 test('support and notifications in English', async ({ openApp }) => {
-  const page = await openApp((await createConversations()).email, {
+  const page = await openApp((await createConversations('en')).email, {
     language: 'en',
   });
   await pressButton(page, 'Notifications');
@@ -134,6 +139,10 @@ test('support inbox of staff', async ({ openApp }) => {
     /^\/staff\/threads$/,
     () => openTab(page, 'Destek'),
   );
+  await page.getByRole('searchbox').fill('bulunmayan');
+  await expect(findText(page, 'Başka bir sözcükle')).toBeVisible();
+  await saveScreenshot(page, 'support-inbox-empty');
+  await page.getByRole('searchbox').fill('');
   await page.getByRole('radio', { name: 'Yanıtlanan' }).click();
   await page.getByRole('button', { name: 'Koliniz yarın' }).first().click();
   await expect(findText(page, 'Bugün')).toBeVisible();

@@ -12,8 +12,11 @@ const ERROR_BODY = {
   details: {},
 };
 
-const saveScreenshot = async (page, name) => {
+const saveScreenshot = async (page, name, anchor) => {
   await page.evaluate(() => document.fonts.ready);
+  await anchor?.evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
   await page.screenshot({
     path: `${OUTPUT_DIRECTORY}/${name}.png`,
     animations: 'disabled',
@@ -42,15 +45,18 @@ const scaleText = (page, scale) =>
     return () => animations.forEach(animation => animation.cancel());
   }, scale);
 
-/** Saves a loaded screen at the default size, on a small phone, and there with large text. */
-const saveLoadedScreenshots = async (page, name) => {
+/**
+ * Saves a loaded screen at the default size, on a small phone, and there with large text. The
+ * optional locator `anchor` is scrolled into view for each.
+ */
+const saveLoadedScreenshots = async (page, name, anchor) => {
   const viewport = page.viewportSize();
   await waitUntilLoaded(page);
-  await saveScreenshot(page, name);
+  await saveScreenshot(page, name, anchor);
   await page.setViewportSize(SMALL_VIEWPORT);
-  await saveScreenshot(page, `${name}-small`);
+  await saveScreenshot(page, `${name}-small`, anchor);
   const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
-  await saveScreenshot(page, `${name}-large-text`);
+  await saveScreenshot(page, `${name}-large-text`, anchor);
   await restoreText.evaluate(restore => restore());
   await page.setViewportSize(viewport);
 };

@@ -34,8 +34,8 @@ const signInThroughApi = async (email, language = 'tr') => {
 };
 
 /** Returns `(method, path, body, headers) => responseBody`, signed in as `email`. */
-const createApiClient = async email => {
-  const tokens = await signInThroughApi(email);
+const createApiClient = async (email, language) => {
+  const tokens = await signInThroughApi(email, language);
   return (method, path, body, headers) =>
     sendRequest(method, path, body, {
       Authorization: `Bearer ${tokens.access_token}`,
