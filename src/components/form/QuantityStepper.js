@@ -1,10 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { palette, radius, textStyles } from '../../styles/theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  MAX_FONT_SCALE,
+  palette,
+  radius,
+  textStyles,
+} from '../../styles/theme';
 import IconButton from '../view/IconButton';
 import Row from '../view/Row';
 import BareInput from './BareInput';
+
+// Holds four digits at the default text size.
+const INPUT_WIDTH = 52;
 
 /** An integer from `min` to `max`, stepped or typed. `onChange` only receives values in range. */
 const QuantityStepper = ({
@@ -16,6 +24,9 @@ const QuantityStepper = ({
   disabled,
 }) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const inputWidth =
+    INPUT_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   // Text that is not yet a value in range, such as an empty field, shown until the field blurs.
   const [incompleteText, setIncompleteText] = useState(null);
 
@@ -53,7 +64,7 @@ const QuantityStepper = ({
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
-        style={styles.input}
+        style={[styles.input, { width: inputWidth }]}
       />
       <IconButton
         icon="plus"
@@ -70,7 +81,7 @@ const QuantityStepper = ({
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.control, backgroundColor: palette.accentSoft },
-  input: { ...textStyles.heading, width: 52, textAlign: 'center' },
+  input: { ...textStyles.heading, textAlign: 'center' },
 });
 
 export default QuantityStepper;

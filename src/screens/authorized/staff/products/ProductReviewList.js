@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import PackageIllustration from '../../../../components/icons/PackageIllustration';
 import StatusChip from '../../../../components/view/StatusChip';
+import { formatGtin } from '../../../../utils/gtin';
 import ItemSummary from '../queue/ItemSummary';
 import ReviewQueue from '../queue/ReviewQueue';
 import WaitingTimeChip from '../queue/WaitingTimeChip';
@@ -21,7 +22,7 @@ const ProductReviewList = listProps => {
           <PackageIllustration category={category} form={form} size={48} />
         }
         title={product.name}
-        subtitle={product.gtin}
+        subtitle={formatGtin(product.gtin)}
         trailing={
           status === 'pending' ? (
             <WaitingTimeChip since={createdAt} />
