@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
   invalid: { borderColor: palette.statusError },
   label: {
     position: 'absolute',
-    top: -9,
+    top: -1,
+    transform: [{ translateY: '-50%' }],
     left: 10,
     maxWidth: '88%',
     paddingHorizontal: spacing.xs,

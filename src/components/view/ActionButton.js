@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: MIN_TOUCH_SIZE },
-  fill: { flex: 1 },
+  fill: { flex: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
 });
 

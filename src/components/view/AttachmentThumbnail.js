@@ -43,6 +43,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: palette.outline,
     backgroundColor: palette.divider,
   },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, spacing, tones } from '../../styles/theme';
+import { palette, radius, spacing, tones } from '../../styles/theme';
 import Icon from '../icons/Icon';
 import Column from './Column';
 import Row from './Row';
@@ -18,7 +18,11 @@ const Notice = ({
     <Row
       gap="md"
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor }]}
+      style={[
+        styles.notice,
+        { backgroundColor },
+        tone === 'neutral' && styles.outlined,
+      ]}
     >
       <Icon name={icon} size={22} color={color} />
       <Column fill>
@@ -36,6 +40,8 @@ const Notice = ({
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radius.card },
+  // The neutral tint is almost the canvas colour.
+  outlined: { borderWidth: 1, borderColor: palette.outline },
 });
 
 export default Notice;

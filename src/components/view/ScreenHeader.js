@@ -35,7 +35,7 @@ const ScreenHeader = ({ title, action, children }) => {
       )}
       <Column fill>
         {children ?? (
-          <Typography variant="title" role="heading" numberOfLines={1}>
+          <Typography variant="title" role="heading" numberOfLines={2}>
             {title}
           </Typography>
         )}

@@ -30,21 +30,17 @@ const OrderSummaryCard = ({ order }) => {
     <Card
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
-      <Row align="flex-start">
-        <Column fill>
+      <Column>
+        <Row wrap gap="xs" justify="space-between">
           <Typography variant="heading">
             {t('orders.title', { number: formatOrderNumber(order.number) })}
           </Typography>
-          <Typography
-            variant="caption"
-            color="foregroundMuted"
-            numberOfLines={2}
-          >
-            {counterparty.name} · {formatDate(order.created_at, 'dayAndYear')}
-          </Typography>
-        </Column>
-        <OrderStatusChip status={order.status} />
-      </Row>
+          <OrderStatusChip status={order.status} />
+        </Row>
+        <Typography variant="caption" color="foregroundMuted" numberOfLines={2}>
+          {counterparty.name} · {formatDate(order.created_at, 'dayAndYear')}
+        </Typography>
+      </Column>
       <Row gap="md">
         <PackageIllustration
           category={product.category}
