@@ -37,6 +37,7 @@ const waitUntilActivated = page =>
 
 const openMember = async (page, searchText, name) => {
   await page.getByRole('searchbox').fill(searchText);
+  await expect(page.getByRole('button', { name })).toHaveCount(1);
   await pressButton(page, name);
 };
 
@@ -122,7 +123,7 @@ test('look-up', async ({ openApp }) => {
     page,
     'staff-member',
     /^\/staff\/members\/[^/]+$/,
-    () => openMember(page, 'kordon', 'Kordon Eczanesi'),
+    () => openMember(page, 'seller@raftan.example', 'Kordon Eczanesi'),
   );
   await saveSheetScreenshots(page, 'Askıya al', 'staff-suspend');
   await pressButton(page, 'Geri');

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     flexDirection: 'row',

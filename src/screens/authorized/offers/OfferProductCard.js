@@ -3,12 +3,12 @@ import PackageIllustration from '../../../components/icons/PackageIllustration';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
 import Divider from '../../../components/view/Divider';
-import LabeledValue from '../../../components/view/LabeledValue';
 import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import { formatGtin } from '../../../utils/gtin';
 import { isNearExpiry } from './ExpiryChip';
+import FactRow from './FactRow';
 
 const LONG_NAME_LENGTH = 60;
 
@@ -16,6 +16,21 @@ const OfferProductCard = ({ offer }) => {
   const { t } = useTranslation();
   const { formatDate, formatInteger } = useFormatters();
   const { name, gtin, category, form } = offer.product;
+  const facts = [
+    {
+      label: t('offers.detail.expiry'),
+      value: formatDate(offer.expiry_date, 'numeric'),
+      color: isNearExpiry(offer.expiry_date) ? 'statusWarning' : undefined,
+    },
+    { label: t('offers.detail.batch'), value: offer.batch },
+    {
+      label: t('offers.detail.stock'),
+      value: t('offers.units', {
+        count: offer.qty_available,
+        qty: formatInteger(offer.qty_available),
+      }),
+    },
+  ];
 
   return (
     <Card>
@@ -37,21 +52,7 @@ const OfferProductCard = ({ offer }) => {
         </Column>
       </Row>
       <Divider />
-      <Row align="flex-start">
-        <LabeledValue
-          label={t('offers.detail.expiry')}
-          value={formatDate(offer.expiry_date, 'numeric')}
-          color={isNearExpiry(offer.expiry_date) ? 'statusWarning' : undefined}
-        />
-        <LabeledValue label={t('offers.detail.batch')} value={offer.batch} />
-        <LabeledValue
-          label={t('offers.detail.stock')}
-          value={t('offers.units', {
-            count: offer.qty_available,
-            qty: formatInteger(offer.qty_available),
-          })}
-        />
-      </Row>
+      <FactRow facts={facts} />
     </Card>
   );
 };

@@ -27,13 +27,13 @@ const PurchaseFooter = ({ offer, qty, cartQty, onChangeQty, onRefusal }) => {
 
   return (
     <>
-      <Row>
+      <Row wrap justify="space-between">
         <QuantityStepper
           value={qty}
           max={offer.qty_available}
           onChange={onChangeQty}
         />
-        <Column fill align="flex-end" aria-live="polite">
+        <Column align="flex-end" aria-live="polite">
           <Typography variant="titleStrong">
             {formatKurus(totalKurus)}
           </Typography>

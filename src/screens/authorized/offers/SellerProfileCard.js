@@ -3,15 +3,32 @@ import Icon from '../../../components/icons/Icon';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
 import Divider from '../../../components/view/Divider';
-import LabeledValue from '../../../components/view/LabeledValue';
 import Monogram from '../../../components/view/Monogram';
 import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
+import FactRow from './FactRow';
 
 const SellerProfileCard = ({ profile: { pharmacy, offer_count } }) => {
   const { t } = useTranslation();
   const { formatDate, formatDecimal, formatInteger } = useFormatters();
+  const facts = [
+    {
+      label: t('offers.seller.rating'),
+      value:
+        pharmacy.rating_average === null
+          ? t('offers.seller.unrated')
+          : t('offers.seller.ratingValue', {
+              average: formatDecimal(pharmacy.rating_average.toFixed(1)),
+              ratingCount: formatInteger(pharmacy.rating_count),
+            }),
+    },
+    { label: t('offers.seller.offerCount'), value: formatInteger(offer_count) },
+    {
+      label: t('offers.seller.memberSince'),
+      value: formatDate(pharmacy.verified_at, 'monthAndYear'),
+    },
+  ];
 
   return (
     <Card>
@@ -33,27 +50,7 @@ const SellerProfileCard = ({ profile: { pharmacy, offer_count } }) => {
         </Column>
       </Row>
       <Divider />
-      <Row align="flex-start">
-        <LabeledValue
-          label={t('offers.seller.rating')}
-          value={
-            pharmacy.rating_average === null
-              ? t('offers.seller.unrated')
-              : t('offers.seller.ratingValue', {
-                  average: formatDecimal(pharmacy.rating_average.toFixed(1)),
-                  ratingCount: formatInteger(pharmacy.rating_count),
-                })
-          }
-        />
-        <LabeledValue
-          label={t('offers.seller.offerCount')}
-          value={formatInteger(offer_count)}
-        />
-        <LabeledValue
-          label={t('offers.seller.memberSince')}
-          value={formatDate(pharmacy.verified_at, 'monthAndYear')}
-        />
-      </Row>
+      <FactRow facts={facts} />
     </Card>
   );
 };

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../../components/icons/Icon';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
+import Row from '../../../components/view/Row';
 import SectionHeading from '../../../components/view/SectionHeading';
 import StatusChip from '../../../components/view/StatusChip';
 import Touchable from '../../../components/view/Touchable';
@@ -49,19 +50,21 @@ const TierRow = ({ offer, tier, isApplied, onSelect }) => {
           color={isApplied ? 'accentForeground' : 'foregroundMuted'}
         />
       )}
-      <Column fill>
-        <Typography variant="bodyStrong" color={color}>
-          {t('offers.tiers.minQty', { qty: formatInteger(tier.min_qty) })}
-        </Typography>
-        {exceedsStock && (
-          <Typography variant="caption" color={color}>
-            {t('offers.tiers.exceedsStock')}
+      <Row wrap gap="xs" justify="space-between" style={styles.terms}>
+        <Column>
+          <Typography variant="bodyStrong" color={color}>
+            {t('offers.tiers.minQty', { qty: formatInteger(tier.min_qty) })}
           </Typography>
-        )}
-      </Column>
-      <Typography variant="heading" color={color}>
-        {formatKurus(tier.unit_price_kurus)}
-      </Typography>
+          {exceedsStock && (
+            <Typography variant="caption" color={color}>
+              {t('offers.tiers.exceedsStock')}
+            </Typography>
+          )}
+        </Column>
+        <Typography variant="heading" color={color}>
+          {formatKurus(tier.unit_price_kurus)}
+        </Typography>
+      </Row>
       <Column align="flex-end" style={styles.discount}>
         <StatusChip
           tone={isListPrice || exceedsStock ? 'neutral' : 'success'}
@@ -160,6 +163,7 @@ const styles = StyleSheet.create({
     borderColor: palette.accent,
     backgroundColor: palette.accentTint,
   },
+  terms: { flex: 1 },
   discount: { minWidth: 80 },
   hint: { backgroundColor: tones.success.backgroundColor },
 });
