@@ -31,9 +31,9 @@ export const createMonogram = name =>
 export const groupCharacters = (value, groupSize) =>
   String(value).replace(new RegExp(`(.{${groupSize}})(?=.)`, 'g'), '$1 ');
 
-export const preventLineBreaks = text => text.replace(/ /g, '\u00a0');
-
-export const formatOrderNumber = orderNumber => groupCharacters(orderNumber, 3);
+/** Groups the digits with no-break spaces, so that a number never spans two lines. */
+export const formatOrderNumber = orderNumber =>
+  groupCharacters(orderNumber, 3).replace(/ /g, '\u00a0');
 
 /** Returns a key for idempotent requests. It is unique per member, and not a secret. */
 export const createIdempotencyKey = () =>

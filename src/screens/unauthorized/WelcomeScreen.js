@@ -9,6 +9,7 @@ import IconTile from '../../components/icons/IconTile';
 import ActionButton from '../../components/view/ActionButton';
 import Column from '../../components/view/Column';
 import LinkButton from '../../components/view/LinkButton';
+import OfflineReason from '../../components/view/OfflineReason';
 import Row from '../../components/view/Row';
 import ScreenLayout from '../../components/view/ScreenLayout';
 import Typography from '../../components/view/Typography';
@@ -82,6 +83,7 @@ const WelcomeScreen = ({ navigation }) => {
               isLoading={requestCode.isPending}
               onPress={handleSubmit}
             />
+            <OfflineReason />
           </Column>
           <Column>
             <Typography

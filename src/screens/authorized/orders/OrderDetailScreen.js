@@ -4,7 +4,7 @@ import { useOrderQuery } from '../../../api/orders';
 import Card from '../../../components/view/Card';
 import QueryContent from '../../../components/view/QueryContent';
 import ScreenLayout from '../../../components/view/ScreenLayout';
-import { formatOrderNumber, preventLineBreaks } from '../../../utils/text';
+import { formatOrderNumber } from '../../../utils/text';
 import OrderDocumentsCard from '../orderDocuments/OrderDocumentsCard';
 import AcceptDisputeSheet from './AcceptDisputeSheet';
 import CancelOrderSheet from './CancelOrderSheet';
@@ -52,7 +52,7 @@ const OrderDetail = ({ navigation, orderId }) => {
   return (
     <ScreenLayout
       title={t('orders.title', {
-        number: order ? preventLineBreaks(formatOrderNumber(order.number)) : '',
+        number: order ? formatOrderNumber(order.number) : '',
       })}
       headerAction={order && <OrderStatusChip status={order.status} />}
       onRefresh={query.refetch}

@@ -190,8 +190,11 @@ describe('a typed reason', () => {
   test('is discarded once the agent confirms', () => {
     pressButton('Vazgeç');
     pressButton('Sil ve çık');
+    // ActionButton ignores a second press within its double-tap interval.
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
 
     pressReject();
+    dateSpy.mockRestore();
 
     expect(screen.getByLabelText('Gerekçe')).toHaveDisplayValue('');
   });
