@@ -11,6 +11,8 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   projects: [
     { ...sharedConfig, displayName: 'ios' },
     {
