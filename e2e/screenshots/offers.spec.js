@@ -171,7 +171,11 @@ test('own offer with a long name, then sold out', async ({ openApp }) => {
   const page = await openApp(BUYER_EMAIL);
   await pressButton(page, /Uzunova/);
   await page.getByRole('radio', { name: '1.000+ adet' }).click();
-  await saveLoadedScreenshots(page, 'offer-long-name');
+  await saveLoadedScreenshots(
+    page,
+    'offer-long-name',
+    findText(page, '1.000+ adet'),
+  );
   await callControl('/orders', {
     status: 'paid',
     offer_id: offer.id,
