@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAddToCart } from '../../../api/cart';
 import QuantityStepper from '../../../components/form/QuantityStepper';
 import ActionButton from '../../../components/view/ActionButton';
@@ -27,13 +28,13 @@ const PurchaseFooter = ({ offer, qty, cartQty, onChangeQty, onRefusal }) => {
 
   return (
     <>
-      <Row wrap justify="space-between">
+      <Row wrap>
         <QuantityStepper
           value={qty}
           max={offer.qty_available}
           onChange={onChangeQty}
         />
-        <Column align="flex-end" aria-live="polite">
+        <Column align="flex-end" aria-live="polite" style={styles.total}>
           <Typography variant="titleStrong">
             {formatKurus(totalKurus)}
           </Typography>
@@ -68,5 +69,7 @@ const PurchaseFooter = ({ offer, qty, cartQty, onChangeQty, onRefusal }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 } });
 
 export default PurchaseFooter;
