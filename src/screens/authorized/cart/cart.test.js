@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, waitForRequestBody } from '../../../../test/actions';
 import {
   buildCart,
   buildCartLine,
@@ -10,14 +11,6 @@ import { renderApp } from '../../../../test/renderApp';
 const openCart = cart => {
   api.reply('GET /cart', cart);
   return renderApp({ screenName: 'Tabs', params: { screen: 'Cart' } });
-};
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-const findRequestBody = async route => {
-  await waitFor(() => expect(api.listRequests(route)).toHaveLength(1));
-  return api.listRequests(route)[0].body;
 };
 
 test('an empty cart leads to the offers', async () => {
@@ -71,7 +64,7 @@ test('accepting all sends the figures on screen and removes unavailable lines', 
 
   await pressButton('Tümünü kabul et');
 
-  expect(await findRequestBody('POST /cart/accept-changes')).toEqual({
+  expect(await waitForRequestBody('POST /cart/accept-changes')).toEqual({
     lines: [{ id: changedLine.id, unit_price_kurus: 8500, qty_available: 120 }],
     removed_line_ids: [soldOutLine.id],
   });

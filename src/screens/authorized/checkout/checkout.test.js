@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import {
   buildAttempt,
   buildCart,
@@ -11,9 +12,6 @@ import { renderApp } from '../../../../test/renderApp';
 import navigationRef from '../../../navigation/navigationRef';
 
 const GET_CHECKOUT = 'GET /checkouts/{checkout_id}';
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const openReview = () => {
   api.reply('GET /cart', buildCart());

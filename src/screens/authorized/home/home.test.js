@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import { createId } from '../../../../test/factories/common';
 import { buildMember } from '../../../../test/factories/member';
 import { buildHome } from '../../../../test/factories/offers';
@@ -25,9 +26,6 @@ const renderShippingAction = ({ daysLeft = 1, ...overrides }) =>
       },
     ],
   });
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('an empty market invites a listing', async () => {
   await renderHome({ recent_offers: [] });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, waitForRequestBody } from '../../../../test/actions';
 import {
   buildPurchase,
   buildSale,
@@ -24,12 +25,6 @@ const openOrder = async order => {
   await screen.findByText('Destek al');
   return adapters;
 };
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-const waitForRequestBody = route =>
-  waitFor(() => api.listRequests(route)[0].body);
 
 const openShipmentSheet = async () => {
   api.reply('GET /orders/{order_id}/shipment-quotes', QUOTES);

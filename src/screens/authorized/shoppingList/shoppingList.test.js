@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  waitForRequestBodies,
+  waitForRequestBody,
+} from '../../../../test/actions';
 import {
   buildProductSummary,
   createId,
@@ -17,14 +22,6 @@ import { renderApp } from '../../../../test/renderApp';
 const ADD_ROUTE = 'POST /shopping-list/lines';
 const PLAN_ROUTE = 'GET /shopping-list/plan';
 const ACCEPT_ROUTE = 'POST /shopping-list/plan/accept';
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-const findRequestBodies = async (route, count = 1) => {
-  await waitFor(() => expect(api.listRequests(route)).toHaveLength(count));
-  return api.listRequests(route).map(request => request.body);
-};
 
 describe('the list', () => {
   const openList = () => {
@@ -60,7 +57,7 @@ describe('the list', () => {
 
     await scanBarcodes(['8699999000010', '8699999000027']);
 
-    const bodies = await findRequestBodies(ADD_ROUTE, 2);
+    const bodies = await waitForRequestBodies(ADD_ROUTE, 2);
     expect(bodies.map(body => body.lines[0].qty)).toEqual([1, 1]);
   });
 
@@ -107,7 +104,7 @@ describe('pasting', () => {
     await pressButton(/Zindelya/);
     await pressButton('2 ürünü listeye ekle');
 
-    const [body] = await findRequestBodies(ADD_ROUTE);
+    const body = await waitForRequestBody(ADD_ROUTE);
     expect(body.lines[0]).toEqual({ product_id: candidates[1].id, qty: 5 });
   });
 
@@ -160,7 +157,7 @@ describe('the plan', () => {
     await pressButton('Gelince haber ver');
     await pressButton('2 ürün için haber ver');
 
-    expect(await findRequestBodies('POST /followed-products')).toEqual([
+    expect(await waitForRequestBodies('POST /followed-products', 1)).toEqual([
       { product_ids: shortages.map(shortage => shortage.product.id) },
     ]);
   });
@@ -177,7 +174,7 @@ describe('the plan', () => {
 
     await pressButton('Hepsini sepete ekle');
 
-    expect(await findRequestBodies(ACCEPT_ROUTE)).toEqual([
+    expect(await waitForRequestBodies(ACCEPT_ROUTE, 1)).toEqual([
       {
         lines: [{ offer_id: lines[0].offer_id, qty: 10 }],
         replaced_line_ids: [replacedLine.id],

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/actions';
 import {
   buildPage,
   buildProductSummary,
@@ -11,9 +12,6 @@ const FOLLOW_ROUTE = 'POST /followed-products';
 const UNFOLLOW_ROUTE = 'DELETE /followed-products/{product_id}';
 const PRICE_LABEL = 'En yüksek birim fiyat (isteğe bağlı)';
 const product = buildProductSummary();
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 const renderAlerts = () => {
   const terms = { max_unit_price_kurus: 8000 };

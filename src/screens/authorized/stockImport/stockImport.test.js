@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
+import { pressButton, waitForRequestBody } from '../../../../test/actions';
 import {
   buildAmbiguousRow,
   buildImportPreview,
@@ -12,9 +13,6 @@ import { renderApp } from '../../../../test/renderApp';
 const FILE_ROUTE = 'POST /stock-imports/file-previews';
 const ROWS_ROUTE = 'POST /stock-imports/row-previews';
 const PUBLISH_ROUTE = 'POST /stock-imports';
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const pickFile = async (size = 1000) => {
   const adapters = await renderApp({ screenName: 'StockImport' });
@@ -37,11 +35,6 @@ const publishPreview = async result => {
   api.reply(PUBLISH_ROUTE, buildImportResult(result));
   await pressButton(/ilanı yayınla/);
   await pressButton('Yayınla');
-};
-
-const waitForRequest = async route => {
-  await waitFor(() => expect(api.listRequests(route)).toHaveLength(1));
-  return api.listRequests(route)[0];
 };
 
 test('a file over 10 MB is refused without being sent', async () => {
@@ -103,7 +96,7 @@ test.each([
 
     await pressButton('Uygula');
 
-    const [row] = (await waitForRequest(ROWS_ROUTE)).body.rows;
+    const [row] = (await waitForRequestBody(ROWS_ROUTE)).rows;
     expect(row.shipped_qty).toBe(expectedQty);
   },
 );
@@ -125,7 +118,7 @@ test('a correction is checked with the other rows of its barcode alone', async (
 
   await pressButton('Uygula');
 
-  expect((await waitForRequest(ROWS_ROUTE)).body.rows).toMatchObject([
+  expect((await waitForRequestBody(ROWS_ROUTE)).rows).toMatchObject([
     { number: 2, cells: { price: '1250.00' } },
     { number: 3 },
   ]);
@@ -204,7 +197,7 @@ test('only ready rows are published, with their previewed shipped quantity', asy
 
   await publishPreview();
 
-  expect((await waitForRequest(PUBLISH_ROUTE)).body.rows).toMatchObject([
+  expect((await waitForRequestBody(PUBLISH_ROUTE)).rows).toMatchObject([
     { number: 3, shipped_qty: 7 },
   ]);
 });

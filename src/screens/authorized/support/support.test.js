@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, waitForRequestBodies } from '../../../../test/actions';
 import { buildPage } from '../../../../test/factories/common';
 import { buildMember } from '../../../../test/factories/member';
 import { buildMessage, buildThread } from '../../../../test/factories/support';
@@ -8,9 +9,6 @@ import navigationRef from '../../../navigation/navigationRef';
 
 const SEND_ROUTE = 'POST /threads/{thread_id}/messages';
 const SERVER_ERROR = createErrorBody('internal_error', 'Bir sorun oluştu.');
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const typeMessage = text =>
   fireEvent.changeText(screen.getByLabelText('Mesajınız'), text);
@@ -33,12 +31,8 @@ const sendFailingMessage = async () => {
   await screen.findByText('Gönderilemedi. Bir sorun oluştu.');
 };
 
-const listIdempotencyKeys = async (route, expectedCount) => {
-  await waitFor(() =>
-    expect(api.listRequests(route)).toHaveLength(expectedCount),
-  );
-  return api.listRequests(route).map(request => request.body.idempotency_key);
-};
+const listIdempotencyKeys = async (route, count) =>
+  (await waitForRequestBodies(route, count)).map(body => body.idempotency_key);
 
 test('the Support tab shows the unread count', async () => {
   api.reply('GET /threads/unread-count', { unread_count: 3 });

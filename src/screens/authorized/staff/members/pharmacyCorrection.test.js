@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../../test/actions';
 import { buildPage } from '../../../../../test/factories/common';
 import {
   buildAgent,
@@ -9,9 +10,6 @@ import { renderApp } from '../../../../../test/renderApp';
 
 const DETAIL_ROUTE = 'GET /staff/members/{member_id}';
 const CORRECTION_ROUTE = 'PUT /staff/members/{member_id}/pharmacy';
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const fillField = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
