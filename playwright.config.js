@@ -1,12 +1,6 @@
-const { execSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
+const { LAUNCH_OPTIONS } = require('./e2e/support/chromium');
 const { PREVIEW_URL, STACK_ENVIRONMENT } = require('./e2e/support/environment');
-
-const findChromium = () =>
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser')
-    .toString()
-    .trim();
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -24,7 +18,7 @@ module.exports = defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 15000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
