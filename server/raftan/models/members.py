@@ -34,7 +34,13 @@ class Member(UuidModel):
     __tablename__ = "members"
     __table_args__ = (
         Index(None, "created_at", "id"),
-        Index("ix_members_not_approved", "status", postgresql_where="status <> 'approved'"),
+        Index(
+            "ix_members_not_approved",
+            "status",
+            postgresql_include=["id", "deleted_at"],
+            postgresql_where="status <> 'approved'",
+        ),
+        Index(None, "email", postgresql_using="gin", postgresql_ops={"email": "gin_trgm_ops"}),
     )
 
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: str(uuid4()))
@@ -63,7 +69,13 @@ class Pharmacy(UuidModel):
             unique=True,
             postgresql_where="verified_at IS NOT NULL",
         ),
-        Index(None, "submitted_at", "id", postgresql_where="verified_at IS NULL"),
+        Index(
+            None,
+            "submitted_at",
+            "id",
+            postgresql_include=["member_id"],
+            postgresql_where="verified_at IS NULL",
+        ),
         Index(
             None,
             "search_name",
@@ -129,6 +141,7 @@ class IbanChange(UuidModel):
             postgresql_where="status = 'pending'",
         ),
         Index(None, "pharmacy_id", "created_at"),
+        Index(None, "created_at", "id", postgresql_where="status = 'pending'"),
         Index("ix_iban_changes_unannounced", "created_at", postgresql_where="NOT is_announced"),
     )
 

@@ -35,17 +35,15 @@ class IbanReview:
 
 
 def select_pending_iban_changes() -> Select[IbanChange]:
-    return (
-        select(IbanChange)
-        .join(IbanChange.pharmacy)
-        .join(Pharmacy.member)
-        .where(IbanChange.status == IbanChangeStatus.PENDING, Member.deleted_at.is_(None))
-    )
+    """Account deletion deletes the member's requests, so `deleted_at` needs no condition."""
+    return select(IbanChange).where(IbanChange.status == IbanChangeStatus.PENDING)
 
 
 def list_iban_changes(q: str, cursor: str | None, limit: int) -> Page[IbanReview]:
     statement = (
         select_pending_iban_changes()
+        .join(IbanChange.pharmacy)
+        .join(Pharmacy.member)
         .where(match_member(q) | (IbanChange.iban == q.replace(" ", "").upper()))
         .options(contains_eager(IbanChange.pharmacy).contains_eager(Pharmacy.member))
     )

@@ -2,19 +2,55 @@
 
 import re
 
-from sqlalchemy import ColumnElement, and_, or_, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    and_,
+    any_,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+    union_all,
+)
 
 from raftan.auth.schemas import normalize_email
 from raftan.catalog.search import split_words
+from raftan.database import session
 from raftan.models.members import Member, Pharmacy
 
 NATIONAL_PHONE_LENGTH = 10
+# From this many matches on, filtering the rows in page order fills a page sooner than sorting them.
+BROAD_MATCH_COUNT = 300
+# The planner underestimates the matches of a substring, and would read and sort all of them.
+READ_IN_INDEX_ORDER = select(func.set_config("enable_sort", "off", true()))
 
 
 def match_member(text: str) -> ColumnElement[bool]:
-    """Match part of the pharmacy's name or the e-mail, or a whole licence, tax, phone or IBAN."""
+    """Match part of the pharmacy's name or the e-mail, or a whole licence, tax, phone or IBAN.
+
+    The statement that takes the condition must join Member and Pharmacy, have an index in its
+    sort order, and run in the same transaction.
+    """
     if not text:
         return true()
+    has_pharmacy_match = match_pharmacy(text)
+    has_email_match = Member.email.contains(normalize_email(text), autoescape=True)
+    # No index serves an OR across two tables, so each table is searched by itself.
+    matches = union_all(
+        select(Pharmacy.member_id).where(has_pharmacy_match),
+        select(Member.id).where(has_email_match),
+    )
+    member_ids = session.scalars(matches.limit(BROAD_MATCH_COUNT)).all()
+    if len(member_ids) == BROAD_MATCH_COUNT:
+        session.execute(READ_IN_INDEX_ORDER)
+        return has_pharmacy_match | has_email_match
+    return Member.id == any_(literal(member_ids, ARRAY(Uuid)))
+
+
+def match_pharmacy(text: str) -> ColumnElement[bool]:
     identifier = re.sub(r"[\s()+-]", "", text).upper()
     conditions = [
         Pharmacy.license_no == identifier,
@@ -25,7 +61,4 @@ def match_member(text: str) -> ColumnElement[bool]:
         conditions.append(Pharmacy.phone == f"+90{identifier[-NATIONAL_PHONE_LENGTH:]}")
     if words := split_words(text):
         conditions.append(and_(*(Pharmacy.search_name.contains(word) for word in words)))
-
-    # PostgreSQL hashes the subquery once, then reads members in page order until the page is full.
-    member_ids = select(Pharmacy.member_id).where(or_(*conditions)).correlate(None)
-    return Member.id.in_(member_ids) | Member.email.contains(normalize_email(text), autoescape=True)
+    return or_(*conditions)

@@ -2,6 +2,7 @@ import pytest
 
 from dev.factories import MemberFactory, OfferFactory, PharmacyFactory, StaffFactory
 from dev.order_factories import create_order_with_status
+from raftan.staff import member_search
 from tests.support.database import reload_row
 from tests.support.staff import create_applicant, decide_first_item, list_items
 
@@ -48,6 +49,22 @@ def test_search_finds_the_member(staff_client, pharmacy, text):
 @pytest.mark.parametrize("text", ["%", "_", "\\", "'"])
 def test_search_text_is_not_a_pattern(staff_client, pharmacy, text):
     assert list_items(staff_client, "members", q=text) == []
+
+
+def test_broad_search_is_not_cut_at_the_match_limit(staff_client, monkeypatch):
+    monkeypatch.setattr(member_search, "BROAD_MATCH_COUNT", 2)
+    PharmacyFactory(name="Lale Eczanesi", member__email="first@ornek.example")
+    PharmacyFactory(name="Çınar Eczanesi", member__email="second@ornek.example")
+    PharmacyFactory(name="Mor Lale Eczanesi", member__email="third@ornek.example")
+    MemberFactory(email="lale@ornek.example")
+
+    members = list_items(staff_client, "members", q="lale")
+
+    assert sorted(member["email"] for member in members) == [
+        "first@ornek.example",
+        "lale@ornek.example",
+        "third@ornek.example",
+    ]
 
 
 def test_member_without_an_application_has_no_record(staff_client):
