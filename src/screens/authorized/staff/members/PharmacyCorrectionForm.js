@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCorrectPharmacy } from '../../../../api/staff/members';
@@ -18,6 +18,7 @@ import {
 import PharmacyNameField from '../../application/PharmacyNameField';
 import PhoneField from '../../application/PhoneField';
 import { createReasonSchema } from '../queue/reasonForm';
+import mergeCorrection from './mergeCorrection';
 
 const createSchema = t =>
   createPharmacyDetailsSchema(t).extend(
@@ -65,33 +66,46 @@ const PharmacyCorrectionForm = ({ detail, onSaved }) => {
   };
 
   const handleReload = () => {
-    const reason = form.getValues('reason');
+    const values = mergeCorrection(
+      form.formState.defaultValues,
+      form.getValues(),
+      defaultValues,
+    );
     form.reset(defaultValues);
-    form.setValue('reason', reason, { shouldDirty: true });
+    form.reset(values, { keepDefaultValues: true });
     setVersion(detail.version);
   };
 
-  const footer = isStale ? (
-    <>
-      <Notice
-        tone="error"
-        icon="alert-circle"
-        message={t('staff.correction.stale')}
-      />
+  // The form can open on a cached version. Without an edit, a newer one is no conflict.
+  const reloadDetails = useEffectEvent(handleReload);
+  useEffect(() => {
+    if (isStale && !hasChangedDetails) {
+      reloadDetails();
+    }
+  }, [isStale, hasChangedDetails]);
+
+  const footer =
+    isStale && hasChangedDetails ? (
+      <>
+        <Notice
+          tone="error"
+          icon="alert-circle"
+          message={t('staff.correction.stale')}
+        />
+        <ActionButton
+          label={t('staff.correction.reload')}
+          onPress={handleReload}
+        />
+      </>
+    ) : (
       <ActionButton
-        label={t('staff.correction.reload')}
-        onPress={handleReload}
+        requiresNetwork
+        label={t('staff.correction.save')}
+        disabled={!hasChangedDetails}
+        isLoading={correction.isPending}
+        onPress={form.handleSubmit(handleValid, handleInvalid)}
       />
-    </>
-  ) : (
-    <ActionButton
-      requiresNetwork
-      label={t('staff.correction.save')}
-      disabled={!hasChangedDetails}
-      isLoading={correction.isPending}
-      onPress={form.handleSubmit(handleValid, handleInvalid)}
-    />
-  );
+    );
 
   return (
     <ScreenLayout

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../../test/actions';
 import { buildPage } from '../../../../../test/factories/common';
 import {
   buildAgent,
   buildMemberDetail,
 } from '../../../../../test/factories/staff';
+import { getSocket } from '../../../../../test/fakeSocket';
 import api, { createErrorBody } from '../../../../../test/inMemoryApi';
 import { renderApp } from '../../../../../test/renderApp';
 
@@ -35,14 +36,18 @@ const saveNewAddress = async () => {
   await pressButton('Kaydet');
 };
 
-const saveStaleCorrection = async () => {
-  const detail = await openForm();
-  const pharmacy = { ...detail.record.pharmacy, name: 'Liman Eczanesi' };
+const replyWithNewVersion = (detail, changes) =>
   api.reply(DETAIL_ROUTE, {
     ...detail,
     version: 'version-2',
-    record: { ...detail.record, pharmacy },
+    record: {
+      ...detail.record,
+      pharmacy: { ...detail.record.pharmacy, ...changes },
+    },
   });
+
+const saveStaleCorrection = async (changes = { name: 'Liman Eczanesi' }) => {
+  replyWithNewVersion(await openForm(), changes);
   api.reply(
     CORRECTION_ROUTE,
     createErrorBody('stale_version', 'Bu kayıt değişti.'),
@@ -114,7 +119,6 @@ test('after a reload, saving builds on the current version', async () => {
   api.reply(CORRECTION_ROUTE);
 
   await pressButton('Güncel bilgileri yükle');
-  fillField('Açık adres', 'Yeni Sokak No: 2');
   await pressButton('Kaydet');
 
   await screen.findByText('Eczane bilgileri kaydedildi');
@@ -123,4 +127,35 @@ test('after a reload, saving builds on the current version', async () => {
     reason: 'Taşındı.',
     version: 'version-2',
   });
+});
+
+test('a reload keeps an edit of a field that the other agent did not change', async () => {
+  await saveStaleCorrection();
+
+  await pressButton('Güncel bilgileri yükle');
+
+  await screen.findByRole('button', { name: 'Kaydet', disabled: false });
+  expect(screen.getByLabelText('Açık adres')).toHaveDisplayValue(
+    'Yeni Sokak No: 2',
+  );
+});
+
+test("a reload does not combine a typed street with the other agent's district", async () => {
+  await saveStaleCorrection({
+    district: 'Üsküdar',
+    address: 'Sahil Yolu No: 5',
+  });
+
+  await pressButton('Güncel bilgileri yükle');
+
+  expect(await screen.findByDisplayValue('Sahil Yolu No: 5')).toBeVisible();
+});
+
+test('an unedited form follows a newer version without a conflict', async () => {
+  replyWithNewVersion(await openForm(), { name: 'Liman Eczanesi' });
+
+  await act(async () => getSocket().emit('changed', { resource: 'staff' }));
+
+  await screen.findByDisplayValue('Liman Eczanesi');
+  expect(screen.queryByText(/başka bir yetkili/)).toBeNull();
 });
