@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRateOrder } from '../../../api/orders';
 import TextField from '../../../components/form/TextField';
 import Icon from '../../../components/icons/Icon';
+import DiscardGuard from '../../../components/modals/DiscardGuard';
 import ActionButton from '../../../components/view/ActionButton';
 import Card from '../../../components/view/Card';
 import IconButton from '../../../components/view/IconButton';
@@ -60,6 +61,7 @@ const RatingForm = ({ order }) => {
             onPress={() => rateOrder.mutate({ score, comment })}
           />
           <OfflineReason />
+          <DiscardGuard hasUnsavedInput={comment.trim() !== ''} />
         </>
       )}
     </Card>

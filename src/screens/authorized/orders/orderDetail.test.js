@@ -193,6 +193,21 @@ test('a rating sends the chosen score', async () => {
   });
 });
 
+test("going back asks before it discards a rating's comment", async () => {
+  await openOrder(
+    buildPurchase({ status: 'confirmed', allowed_actions: ['rate'] }),
+  );
+  fireEvent.press(screen.getByRole('radio', { name: '4 yıldız' }));
+  fireEvent.changeText(
+    screen.getByLabelText('Yorum (isteğe bağlı)'),
+    'Hızlı kargo.',
+  );
+
+  await pressButton('Geri');
+
+  expect(await screen.findByText('Değişiklikler silinsin mi?')).toBeVisible();
+});
+
 test("opening another order closes the first one's sheet", async () => {
   await openOrder(
     buildPurchase({ status: 'delivered', allowed_actions: ['confirm'] }),
