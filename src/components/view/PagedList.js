@@ -27,13 +27,21 @@ const PagedList = ({
     [query.data],
   );
 
-  const handleEndReached = () => {
+  // Cancelling a refetch would leave the loaded pages stale. Without that, a call during a refetch
+  // only waits for it, so a second call loads the page.
+  const handleEndReached = async () => {
     if (
       query.hasNextPage &&
       !query.isFetchingNextPage &&
       !query.isFetchNextPageError
     ) {
-      query.fetchNextPage();
+      const result = await query.fetchNextPage({ cancelRefetch: false });
+      if (
+        result.isSuccess &&
+        result.data.pages.length === query.data.pages.length
+      ) {
+        query.fetchNextPage({ cancelRefetch: false });
+      }
     }
   };
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { buildPage } from '../../../../test/factories/common';
 import { buildPayout, buildWallet } from '../../../../test/factories/wallet';
+import { getSocket } from '../../../../test/fakeSocket';
 import api from '../../../../test/inMemoryApi';
 import { renderApp } from '../../../../test/renderApp';
 import { getIstanbulNow, toIsoDate } from '../../../utils/dates';
@@ -78,6 +79,35 @@ test('the end of the list loads older payouts', async () => {
   fireEvent(screen.getByText('Sipariş 104 190'), 'endReached');
 
   expect(await screen.findByText('Sipariş 103 981')).toBeOnTheScreen();
+});
+
+test('reaching the end of the list does not cancel a refetch', async () => {
+  const payouts = buildPage([buildPayout()], { next_cursor: 'next' });
+  api.reply(
+    'GET /wallet/payouts',
+    buildPage([buildPayout({}, { number: 103981 })]),
+  );
+  await openWallet({ payouts });
+  let respond;
+  api.replyWith(
+    'GET /wallet',
+    () =>
+      new Promise(resolve => {
+        respond = resolve;
+      }),
+  );
+  await act(async () => getSocket().emit('changed', { resource: 'wallet' }));
+  await waitFor(() => expect(respond).toBeDefined());
+
+  await act(async () => {
+    fireEvent(screen.getByText('Sipariş 104 190'), 'endReached');
+  });
+  await act(async () =>
+    respond([200, buildWallet({ payouts, delayed_kurus: 128250 })]),
+  );
+
+  await screen.findByText('Sipariş 103 981');
+  expect(screen.getByText('₺1.282,50 ödemeniz gecikti')).toBeOnTheScreen();
 });
 
 test('a wallet without payouts says when the first arrives', async () => {
