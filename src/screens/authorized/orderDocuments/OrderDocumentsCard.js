@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import {
-  getPackingSlipFile,
-  useOrderDocumentsQuery,
-} from '../../../api/orderDocuments';
+import { getPackingSlipFile } from '../../../api/orderDocuments';
 import Card from '../../../components/view/Card';
 import RefetchErrorNotice from '../../../components/view/RefetchErrorNotice';
 import SectionHeading from '../../../components/view/SectionHeading';
 import InvoiceSection from './InvoiceSection';
 import ShareFileRow from './ShareFileRow';
 
-const OrderDocumentsCard = ({ order }) => {
+/** `query` is the result of useOrderDocumentsQuery. */
+const OrderDocumentsCard = ({ order, query }) => {
   const { t } = useTranslation();
-  const query = useOrderDocumentsQuery(order.id);
   const documents = query.data;
 
   if (

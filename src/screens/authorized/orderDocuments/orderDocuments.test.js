@@ -1,5 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { buildPage } from '../../../../test/factories/common';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildPage, createId } from '../../../../test/factories/common';
 import {
   buildOrderSummary,
   buildPurchase,
@@ -33,6 +33,17 @@ test('a buyer waits for the invoice and cannot attach one', async () => {
 
   await screen.findByText('Satıcı ekleyince haber vereceğiz');
   expect(screen.queryByRole('button', { name: 'Fatura ekle' })).toBeNull();
+});
+
+test('the documents are requested without waiting for the order', async () => {
+  await renderApp({
+    screenName: 'OrderDetail',
+    params: { orderId: createId() },
+  });
+
+  await waitFor(() =>
+    expect(api.listRequests(DOCUMENTS_ROUTE)).toHaveLength(1),
+  );
 });
 
 test('the packing slip is disabled offline', async () => {

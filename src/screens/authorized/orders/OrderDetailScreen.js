@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOrderDocumentsQuery } from '../../../api/orderDocuments';
 import { useOrderQuery } from '../../../api/orders';
 import Card from '../../../components/view/Card';
 import QueryContent from '../../../components/view/QueryContent';
@@ -34,6 +35,7 @@ const SCREENS_BY_ACTION = {
 const OrderDetail = ({ navigation, orderId }) => {
   const { t } = useTranslation();
   const query = useOrderQuery(orderId);
+  const documentsQuery = useOrderDocumentsQuery(orderId);
   const order = query.data;
   const [sheetAction, setSheetAction] = useState(null);
   const ActionSheet = SHEETS_BY_ACTION[sheetAction];
@@ -55,7 +57,7 @@ const OrderDetail = ({ navigation, orderId }) => {
         number: order ? formatOrderNumber(order.number) : '',
       })}
       headerAction={order && <OrderStatusChip status={order.status} />}
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), documentsQuery.refetch()])}
       footer={
         footerActions.length > 0 && (
           <OrderActionBar actions={footerActions} onAction={handleAction} />
@@ -74,7 +76,7 @@ const OrderDetail = ({ navigation, orderId }) => {
             </Card>
             <OrderAmountsCard order={order} />
             <CounterpartyCard order={order} />
-            <OrderDocumentsCard order={order} />
+            <OrderDocumentsCard order={order} query={documentsQuery} />
           </>
         )}
       </QueryContent>
