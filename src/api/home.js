@@ -6,5 +6,10 @@ import { PERSISTED } from './queries';
 const fetchHome = ({ signal }) =>
   httpClient.get('/home', undefined, { signal });
 
-export const useHomeQuery = () =>
-  useQuery({ queryKey: ['home'], queryFn: fetchHome, meta: PERSISTED });
+export const HOME_QUERY = {
+  queryKey: ['home'],
+  queryFn: fetchHome,
+  meta: PERSISTED,
+};
+
+export const useHomeQuery = () => useQuery(HOME_QUERY);

@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import httpClient from './httpClient';
 import {
   INLINE_ERROR,
@@ -50,7 +50,7 @@ export const useListingsQuery = filter =>
     queryKey: ['listings', 'list', filter],
     url: '/listings',
     params: filter,
-    placeholderData: keepPreviousData,
+    keepsPreviousData: true,
     meta: filter.q ? undefined : PERSISTED,
   });
 

@@ -1,10 +1,5 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import useIsOnline from '../hooks/useIsOnline';
 import httpClient from './httpClient';
 import { PERSISTED, usePagedQuery } from './queries';
 import trimCache from './trimCache';
@@ -24,17 +19,13 @@ const useCacheLimit = (queryKey, maxCount, activeValue) => {
   );
 };
 
-/**
- * Online, the previous results stay until the next ones arrive.
- *
- * @param {import('./schema').paths['/offers']['get']['parameters']['query']} params
- */
+/** @param {import('./schema').paths['/offers']['get']['parameters']['query']} params */
 export const useOfferSearchQuery = params => {
   const query = usePagedQuery({
     queryKey: [...SEARCH_KEY, params],
     url: '/offers',
     params,
-    placeholderData: useIsOnline() ? keepPreviousData : undefined,
+    keepsPreviousData: true,
     meta: PERSISTED,
   });
   useCacheLimit(SEARCH_KEY, MAX_CACHED_SEARCH_COUNT, params);

@@ -1,10 +1,4 @@
-import {
-  keepPreviousData,
-  useMutationState,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { createIdempotencyKey } from '../utils/text';
+import { useQuery } from '@tanstack/react-query';
 import httpClient from './httpClient';
 import {
   INLINE_ERROR,
@@ -17,7 +11,7 @@ export const MAX_MESSAGE_LENGTH = 2000;
 
 const MESSAGE_PAGE_SIZE = 30;
 
-const getMessagesKey = threadId => ['threads', 'messages', threadId];
+export const getMessagesKey = threadId => ['threads', 'messages', threadId];
 
 /** @returns {Promise<import('./schema').components['schemas']['Thread']>} */
 const fetchThread = threadId => httpClient.get(`/threads/${threadId}`);
@@ -41,7 +35,7 @@ export const useInboxThreadsQuery = (queue, searchText) =>
     queryKey: ['threads', 'inbox', queue, searchText],
     url: '/staff/threads',
     params: { queue, q: searchText },
-    placeholderData: keepPreviousData,
+    keepsPreviousData: true,
   });
 
 export const useThreadQuery = threadId =>
@@ -80,51 +74,3 @@ export const useMarkThreadRead = threadId =>
     invalidates: ['threads', 'notifications'],
     meta: INLINE_ERROR,
   });
-
-/**
- * Sends messages in order. `outgoingMessages` lists them, oldest first, from the mutation cache,
- * so a failed one is still there when the member returns to the thread.
- */
-export const useMessageOutbox = threadId => {
-  const queryClient = useQueryClient();
-  const mutationKey = getMessagesKey(threadId);
-  const { mutate } = useApiMutation({
-    mutationKey,
-    scope: { id: threadId },
-    gcTime: Infinity,
-    /** @param {import('./schema').components['schemas']['NewMessage']} data */
-    mutationFn: data => httpClient.post(`/threads/${threadId}/messages`, data),
-    invalidates: ['threads'],
-    meta: INLINE_ERROR,
-  });
-  const outgoingMessages = useMutationState({
-    filters: { mutationKey },
-    select: ({ state }) => ({
-      ...state.variables,
-      created_at: state.submittedAt,
-      status: state.status,
-      error: state.error,
-    }),
-  });
-
-  const discardMessage = message => {
-    const mutationCache = queryClient.getMutationCache();
-    mutationCache
-      .findAll({
-        mutationKey,
-        predicate: ({ state }) =>
-          state.variables.idempotency_key === message.idempotency_key,
-      })
-      .forEach(mutation => mutationCache.remove(mutation));
-  };
-
-  const retryMessage = message => {
-    discardMessage(message);
-    mutate({ body: message.body, idempotency_key: message.idempotency_key });
-  };
-
-  const sendMessage = body =>
-    mutate({ body, idempotency_key: createIdempotencyKey() });
-
-  return { outgoingMessages, sendMessage, retryMessage, discardMessage };
-};

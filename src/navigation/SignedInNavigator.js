@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
+import { HOME_QUERY } from '../api/home';
 import { useMemberQuery } from '../api/member';
+import { OUTBOX_KEY_ROOT } from '../api/messageOutbox';
 import { useSocket } from '../api/socket';
 import Card from '../components/view/Card';
 import QueryFallback from '../components/view/QueryFallback';
@@ -30,10 +32,20 @@ const SignedInNavigator = () => {
     }
   }, [dispatch, language]);
 
+  // Most members start on Home, so it loads in parallel with the member. The others get a 403.
+  useEffect(() => {
+    if (memberQuery.isLoading) {
+      queryClient.prefetchQuery(HOME_QUERY);
+    }
+  }, [queryClient, memberQuery.isLoading]);
+
   // A member without approval keeps no cached prices.
   useEffect(() => {
     if (audience && audience !== 'approved') {
-      queryClient.removeQueries({ type: 'inactive' });
+      queryClient.removeQueries({
+        type: 'inactive',
+        predicate: ({ queryKey }) => queryKey[0] !== OUTBOX_KEY_ROOT,
+      });
     }
   }, [queryClient, audience]);
 

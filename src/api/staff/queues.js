@@ -1,8 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   showErrorToast,
   showSuccessToast,
@@ -24,7 +20,7 @@ export const useStaffListQuery = (listName, searchText = '') =>
     queryKey: ['staff', listName, searchText],
     url: `/staff/${listName}`,
     params: { q: searchText || undefined },
-    placeholderData: keepPreviousData,
+    keepsPreviousData: true,
   });
 
 const removeItem = (data, itemId) =>

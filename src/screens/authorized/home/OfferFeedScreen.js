@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHomeQuery } from '../../../api/home';
+import { HOME_QUERY, useHomeQuery } from '../../../api/home';
 import ActionButton from '../../../components/view/ActionButton';
 import LinkButton from '../../../components/view/LinkButton';
 import QueryContent from '../../../components/view/QueryContent';
@@ -26,7 +26,10 @@ const OfferFeedScreen = ({ navigation }) => {
   useFocusEffect(
     useCallback(() => {
       queryClient.refetchQueries(
-        { queryKey: ['home'], predicate: homeQuery => homeQuery.isStale() },
+        {
+          queryKey: HOME_QUERY.queryKey,
+          predicate: homeQuery => homeQuery.isStale(),
+        },
         { cancelRefetch: false },
       );
     }, [queryClient]),

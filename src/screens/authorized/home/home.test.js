@@ -1,8 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import App from '../../../../App';
 import { pressButton } from '../../../../test/actions';
 import { createId } from '../../../../test/factories/common';
-import { buildMember } from '../../../../test/factories/member';
+import { buildMember, buildTokens } from '../../../../test/factories/member';
 import { buildHome } from '../../../../test/factories/offers';
+import { createFakeAdapters } from '../../../../test/fakeAdapters';
 import api from '../../../../test/inMemoryApi';
 import { renderApp } from '../../../../test/renderApp';
 import navigationRef from '../../../navigation/navigationRef';
@@ -84,4 +86,17 @@ test('a start without a network shows the stored offers', async () => {
   await renderApp({ member, adapters });
 
   expect(await screen.findByText(/^Vitanova/)).toBeOnTheScreen();
+});
+
+test('a start without a stored cache requests Home without waiting for the member', async () => {
+  const member = buildMember();
+  const adapters = createFakeAdapters();
+  await adapters.secureStorage.setSecret(
+    JSON.stringify({ memberId: member.id, refreshToken: 'stored' }),
+  );
+  api.reply('POST /auth/refresh', buildTokens(member));
+
+  render(<App deviceAdapters={adapters} apiUrl="https://api.raftan.example" />);
+
+  await waitFor(() => expect(api.listRequests('GET /home')).toHaveLength(1));
 });

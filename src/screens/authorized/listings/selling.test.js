@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -46,6 +47,19 @@ test('a status chip filters the list', async () => {
   await waitFor(() =>
     expect(api.listRequests('GET /listings').pop().params.status).toBe('draft'),
   );
+});
+
+test("an uncached filter offline does not show the previous filter's listings", async () => {
+  const { network } = await openSellingTab([
+    buildListing(),
+    buildListing({ status: 'draft' }),
+  ]);
+  const draftChip = await screen.findByRole('radio', { name: 'Taslak 1' });
+  await act(async () => network.setOnline(false));
+
+  await act(async () => fireEvent.press(draftChip));
+
+  expect(screen.queryAllByRole('button', { name: /^İşlemler:/ })).toEqual([]);
 });
 
 test('the confirmation of a deletion replaces the menu', async () => {

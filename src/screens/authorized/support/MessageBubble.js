@@ -47,7 +47,9 @@ const MessageBubble = ({ message, senderName, onRetry, onDiscard }) => {
             align="right"
           >
             {t('support.message.failed', {
-              reason: getErrorMessage(message.error),
+              reason: message.error
+                ? getErrorMessage(message.error)
+                : t('support.message.interrupted'),
             })}
           </Typography>
           <Row gap="lg">

@@ -2,9 +2,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMember } from '../../../api/member';
+import { useMessageOutbox } from '../../../api/messageOutbox';
 import {
   useChangeThreadStatus,
-  useMessageOutbox,
   useMessagesQuery,
   useThreadQuery,
 } from '../../../api/support';

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, waitForRequestBodies } from '../../../../test/actions';
-import { buildPage } from '../../../../test/factories/common';
+import { buildPage, createId } from '../../../../test/factories/common';
 import { buildMember } from '../../../../test/factories/member';
 import { buildMessage, buildThread } from '../../../../test/factories/support';
+import { getSocket } from '../../../../test/fakeSocket';
 import api, { createErrorBody } from '../../../../test/inMemoryApi';
 import { renderApp } from '../../../../test/renderApp';
+import { endSession } from '../../../api/sessionTokens';
 import navigationRef from '../../../navigation/navigationRef';
 
 const SEND_ROUTE = 'POST /threads/{thread_id}/messages';
@@ -30,6 +32,11 @@ const sendFailingMessage = async () => {
   await pressButton('Gönder');
   await screen.findByText('Gönderilemedi. Bir sorun oluştu.');
 };
+
+const waitForStoredText = ({ storage }, text) =>
+  waitFor(async () =>
+    expect(await storage.getItem('queryCache')).toContain(text),
+  );
 
 const listIdempotencyKeys = async (route, count) =>
   (await waitForRequestBodies(route, count)).map(body => body.idempotency_key);
@@ -75,6 +82,102 @@ test('a failed message is still there after leaving the thread', async () => {
   );
 
   expect(await screen.findByText('Teşekkürler')).toBeOnTheScreen();
+});
+
+describe.each(['approved', 'pending'])(
+  'after a restart with status %s',
+  status => {
+    const member = buildMember({ status });
+    const params = { threadId: createId() };
+
+    const restartWithUnsentMessage = async sendMessage => {
+      api.reply(
+        'GET /threads/{thread_id}',
+        buildThread({ id: params.threadId }),
+      );
+      api.reply(
+        'GET /threads/{thread_id}/messages',
+        buildPage([buildMessage()]),
+      );
+      const adapters = await renderApp({
+        member,
+        screenName: 'Thread',
+        params,
+      });
+      await screen.findByLabelText('Mesajınız');
+      const expectedStoredText = await sendMessage();
+      await waitForStoredText(adapters, expectedStoredText);
+      screen.unmount();
+      await renderApp({ member, adapters, screenName: 'Thread', params });
+    };
+
+    test('a failed message is shown with its cause and is not sent', async () => {
+      await restartWithUnsentMessage(async () => {
+        await sendFailingMessage();
+        return 'internal_error';
+      });
+
+      expect(
+        await screen.findByText('Gönderilemedi. Bir sorun oluştu.'),
+      ).toBeOnTheScreen();
+      expect(api.listRequests(SEND_ROUTE)).toHaveLength(1);
+    });
+
+    test('an interrupted message can be sent again with its key', async () => {
+      await restartWithUnsentMessage(async () => {
+        typeMessage('Teşekkürler');
+        await pressButton('Gönder');
+        return 'Teşekkürler';
+      });
+
+      await pressButton('Yeniden gönder');
+
+      const [firstKey, secondKey] = await listIdempotencyKeys(SEND_ROUTE, 2);
+      expect(secondKey).toBe(firstKey);
+    });
+  },
+);
+
+test('signing out erases a failed message', async () => {
+  const adapters = await openThread();
+  await sendFailingMessage();
+  await waitForStoredText(adapters, 'Teşekkürler');
+
+  await act(endSession);
+
+  await waitFor(async () =>
+    expect(await adapters.storage.getItem('queryCache')).toBeNull(),
+  );
+});
+
+describe('a message that the server stored', () => {
+  const replyWithMessage = message =>
+    api.reply('GET /threads/{thread_id}/messages', buildPage([message]));
+
+  test.each([201, 500])(
+    'with status %i does not reappear after it left the newest page',
+    async status => {
+      await openThread();
+      api.replyWith(SEND_ROUTE, ({ body }) => {
+        const message = buildMessage({ ...body, is_from_staff: false });
+        replyWithMessage(message);
+        return [status, status === 201 ? message : SERVER_ERROR];
+      });
+      typeMessage('Teşekkürler');
+      await pressButton('Gönder');
+      await waitFor(() =>
+        expect(screen.queryByText('Kargonuz yolda.')).toBeNull(),
+      );
+
+      replyWithMessage(buildMessage({ body: 'Rica ederiz.' }));
+      await act(async () =>
+        getSocket().emit('changed', { resource: 'threads' }),
+      );
+
+      await screen.findByText('Rica ederiz.');
+      expect(screen.queryByText('Teşekkürler')).toBeNull();
+    },
+  );
 });
 
 test('a failed message can be deleted', async () => {
