@@ -2,7 +2,15 @@ const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setUp.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setUp.js',
+    '<rootDir>/test/failOnConsole.js',
+  ],
+  // Testing Library advances fake timers inside act(), so no test waits for a real delay.
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   // These packages publish ES modules to React Native.
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|react-error-boundary|standard-navigation))',
@@ -10,7 +18,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60000,
+  // With a cold cache, the first test also transforms every module that it loads.
+  testTimeout: 180000,
   // The default leaves one core idle, which halves the speed on two.
   maxWorkers: '100%',
   projects: [

@@ -4,8 +4,6 @@ import { createFakeAdapters } from './fakeAdapters';
 import api from './inMemoryApi';
 import { renderApp } from './renderApp';
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a timeout offers a retry', async () => {
   api.replyWith('GET /home', () =>
     Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED)),
@@ -20,6 +18,7 @@ test('a timeout offers a retry', async () => {
 });
 
 test('a render error shows a screen that reopens the app', async () => {
+  // React logs an error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const BarcodeScanner = () => {
     throw new Error('render failed');

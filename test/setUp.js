@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform, ReactNativeVersion } from 'react-native';
 import api from './inMemoryApi';
 
 jest.mock(
@@ -10,6 +10,14 @@ jest.mock('socket.io-client', () => ({
   io: require('./fakeSocket').createFakeSocket,
 }));
 
+// The preset reports version 1000.0, for which React Navigation uses the deprecated
+// InteractionManager.
+Platform.constants.reactNativeVersion = {
+  major: ReactNativeVersion.major,
+  minor: ReactNativeVersion.minor,
+  patch: ReactNativeVersion.patch,
+};
+
 configure({ asyncUtilTimeout: 10000 });
 
 beforeEach(() => {
@@ -17,4 +25,7 @@ beforeEach(() => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 });
 
-afterEach(() => api.assertNoViolations());
+afterEach(() => {
+  jest.clearAllTimers();
+  api.assertNoViolations();
+});

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMember, buildUpload } from '../../../../test/factories/member';
 import { getSocket } from '../../../../test/fakeSocket';
 import api, { createErrorBody } from '../../../../test/inMemoryApi';
@@ -98,9 +98,11 @@ describe('the licence document', () => {
     await pickFile(await openNewApplication());
 
     await screen.findByRole('progressbar', { name: 'ruhsat.pdf yükleniyor' });
-    expect(
-      screen.getByRole('button', { name: 'Başvuruyu gönder' }),
-    ).toBeDisabled();
+    await waitFor(() =>
+      expect(
+        screen.getByRole('button', { name: 'Başvuruyu gönder' }),
+      ).toBeDisabled(),
+    );
   });
 
   test('a stopped upload offers the sources again', async () => {

@@ -26,13 +26,7 @@ const openStatement = overrides => {
 };
 
 // Already January in Istanbul.
-beforeEach(() =>
-  jest.useFakeTimers({
-    now: new Date('2026-12-31T21:30:00Z'),
-    advanceTimers: true,
-  }),
-);
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2026-12-31T21:30:00Z')));
 
 test('sales show their payout and their VAT', async () => {
   await openStatement({ sales: SALES });

@@ -191,10 +191,9 @@ describe('a typed reason', () => {
     pressButton('Vazgeç');
     pressButton('Sil ve çık');
     // ActionButton ignores a second press within its double-tap interval.
-    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+    jest.setSystemTime(Date.now() + 1000);
 
     pressReject();
-    dateSpy.mockRestore();
 
     expect(screen.getByLabelText('Gerekçe')).toHaveDisplayValue('');
   });
