@@ -1,16 +1,11 @@
-import {
-  useIsMutating,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { getUnitPrice } from '../utils/pricing';
 import httpClient from './httpClient';
-import { PERSISTED, useApiMutation } from './queries';
+import { PERSISTED, useApiMutation, useResourceEdit } from './queries';
 
 /** @typedef {import('./schema').components['schemas']['Cart']} Cart */
 
-const CART_KEY = ['cart'];
+export const CART_KEY = ['cart'];
 
 /** @returns {Promise<Cart>} */
 const fetchCart = ({ signal }) =>
@@ -55,20 +50,7 @@ export const useAddToCart = options =>
     ...options,
   });
 
-/** An edit whose response is the whole cart. Edits run one at a time, in the order of the taps. */
-const useCartEdit = mutationFn => {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationKey: CART_KEY,
-    scope: { id: 'cart' },
-    mutationFn,
-    onSuccess: async cart => {
-      await queryClient.cancelQueries({ queryKey: CART_KEY });
-      queryClient.setQueryData(CART_KEY, cart);
-    },
-    onError: () => queryClient.invalidateQueries({ queryKey: CART_KEY }),
-  });
-};
+const useCartEdit = mutationFn => useResourceEdit(CART_KEY, mutationFn);
 
 export const useIsCartSaving = () =>
   useIsMutating({ mutationKey: CART_KEY }) > 0;

@@ -7,6 +7,7 @@ import {
   useApiMutation,
   usePagedQuery,
 } from './queries';
+import { PDF_TYPE } from './uploads';
 
 /** @typedef {import('./schema').components['schemas']['Order']} Order */
 
@@ -84,7 +85,7 @@ export const useShareLabel = () => {
           url,
           headers: {},
           name,
-          type: 'application/pdf',
+          type: PDF_TYPE,
         }),
       ),
   });

@@ -1,4 +1,5 @@
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
@@ -50,5 +51,21 @@ export const useApiMutation = ({ invalidates = [], ...options }) => {
         queryClient.invalidateQueries({ queryKey: [resource] }),
       );
     },
+  });
+};
+
+/** An edit whose response is the whole data of `queryKey`. Edits of one key run in call order. */
+export const useResourceEdit = (queryKey, mutationFn, meta) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationKey: queryKey,
+    scope: { id: hashKey(queryKey) },
+    mutationFn,
+    onSuccess: async data => {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, data);
+    },
+    onError: () => queryClient.invalidateQueries({ queryKey }),
+    meta,
   });
 };

@@ -4,9 +4,10 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { CART_KEY } from './cart';
 import httpClient from './httpClient';
 import { fetchProductByGtin } from './products';
-import { INLINE_ERROR, PERSISTED } from './queries';
+import { INLINE_ERROR, PERSISTED, useResourceEdit } from './queries';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -30,7 +31,7 @@ const getLinePath = productId => `/shopping-list/lines/${productId}`;
 
 export const listPlanLines = plan => plan.groups.flatMap(group => group.lines);
 
-/** A payment takes products off the list, so every visit fetches it again. */
+/** A payment removes products from the list, so every mount fetches it again. */
 export const useShoppingListQuery = () =>
   useQuery({
     queryKey: LIST_KEY,
@@ -39,21 +40,8 @@ export const useShoppingListQuery = () =>
     meta: PERSISTED,
   });
 
-/** An edit that resolves to the whole list. Edits run one at a time, in the order of the taps. */
-const useListEdit = (mutationFn, meta) => {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationKey: LIST_KEY,
-    scope: { id: 'shoppingList' },
-    mutationFn,
-    onSuccess: async list => {
-      await queryClient.cancelQueries({ queryKey: LIST_KEY });
-      queryClient.setQueryData(LIST_KEY, list);
-    },
-    onError: () => queryClient.invalidateQueries({ queryKey: LIST_KEY }),
-    meta,
-  });
-};
+const useListEdit = (mutationFn, meta) =>
+  useResourceEdit(LIST_KEY, mutationFn, meta);
 
 export const useIsListSaving = () =>
   useIsMutating({ mutationKey: LIST_KEY }) > 0;
@@ -95,7 +83,7 @@ export const useSetMinShelfLife = () =>
 export const useMatchPastedText = () =>
   useMutation({ mutationFn: matchText, meta: INLINE_ERROR });
 
-/** Each visit computes a new plan, which then stays still while the buyer reads it. */
+/** Each mount computes a new plan, which never becomes stale by age. */
 export const usePurchasePlanQuery = () =>
   useQuery({
     queryKey: PLAN_KEY,
@@ -116,9 +104,9 @@ export const useAcceptPlan = () => {
         replaced_line_ids: plan.replaced_lines.map(line => line.id),
         total_kurus: plan.total_kurus,
       }),
-    onSuccess: cart => queryClient.setQueryData(['cart'], cart),
+    onSuccess: cart => queryClient.setQueryData(CART_KEY, cart),
     onError: error => {
-      queryClient.invalidateQueries({ queryKey: ['cart'] });
+      queryClient.invalidateQueries({ queryKey: CART_KEY });
       if (error.status === 409) {
         queryClient.resetQueries({ queryKey: PLAN_KEY });
       }

@@ -32,7 +32,7 @@ const getStatementPath = month => {
 };
 
 /** `month` is the ISO date of a month's first day. `data` is a Statement. */
-export const useStatement = month =>
+export const useStatementQuery = month =>
   useQuery({
     queryKey: ['wallet', 'statement', month],
     queryFn: ({ signal }) =>

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 /**
  * react-hook-form with a zod schema whose messages are translated text.
  * `showFieldErrors` puts a RequestError's messages beside their fields.
+ * `getNextFieldProps(name)` makes a text field's return key focus the field `name`.
  */
 const useValidatedForm = (schema, defaultValues) => {
   const form = useForm({
@@ -21,7 +22,13 @@ const useValidatedForm = (schema, defaultValues) => {
       ),
     );
 
-  return { ...form, showFieldErrors };
+  const getNextFieldProps = name => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(name),
+  });
+
+  return { ...form, showFieldErrors, getNextFieldProps };
 };
 
 export default useValidatedForm;

@@ -54,15 +54,8 @@ const CalendarDay = ({ date, state, marking, onPress }) => {
   );
 };
 
-/** Picks a day, and closes. `value`, `minDate`, `maxDate` and the result are ISO dates. */
-const CalendarSheet = ({
-  title,
-  value,
-  minDate,
-  maxDate,
-  onSelect,
-  onClose,
-}) => {
+/** Picks a day, and closes. `value`, `minDate` and the result are ISO dates. */
+const CalendarSheet = ({ title, value, minDate, onSelect, onClose }) => {
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatters();
   const [visibleDate, setVisibleDate] = useState(
@@ -133,7 +126,6 @@ const CalendarSheet = ({
       <Calendar
         initialDate={visibleDate}
         minDate={minDate}
-        maxDate={maxDate}
         markedDates={value ? { [value]: { selected: true } } : undefined}
         onDayPress={handleDayPress}
         firstDay={MONDAY}

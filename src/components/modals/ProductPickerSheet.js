@@ -5,30 +5,22 @@ import { useProductSearchQuery } from '../../api/products';
 import { spacing } from '../../styles/theme';
 import { formatGtin } from '../../utils/gtin';
 import SearchField from '../form/SearchField';
-import PackageIllustration from '../icons/PackageIllustration';
 import ActionButton from '../view/ActionButton';
 import IconButton from '../view/IconButton';
-import ListRow from '../view/ListRow';
+import ProductRow from '../view/ProductRow';
 import QueryContent from '../view/QueryContent';
 import StatusChip from '../view/StatusChip';
 import Typography from '../view/Typography';
 import BottomSheet from './BottomSheet';
 import ScannerModal from './ScannerModal';
 
-const ProductRow = ({ product, onPress }) => {
+const ProductOption = ({ product, onPress }) => {
   const { t } = useTranslation();
   const isRestricted = product.review_status === 'restricted';
   return (
-    <ListRow
-      title={product.name}
-      subtitle={formatGtin(product.gtin)}
-      leading={
-        <PackageIllustration
-          category={product.category}
-          form={product.form}
-          size={44}
-        />
-      }
+    <ProductRow
+      product={product}
+      pictureSize={44}
       trailing={
         isRestricted ? (
           <StatusChip tone="error" label={t('search.picker.restricted')} />
@@ -76,7 +68,7 @@ const ProductPickerSheet = ({
       </Typography>
     ) : (
       products.map(product => (
-        <ProductRow
+        <ProductOption
           key={product.id}
           product={product}
           onPress={() => closeAndCall(onSelect, product)}

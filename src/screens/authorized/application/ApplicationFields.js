@@ -16,18 +16,15 @@ import ScrollingController from './ScrollingController';
 /** The fields of the application, as children of the ScrollView of `scrollRef`. */
 const ApplicationFields = ({ form, scrollRef }) => {
   const { t } = useTranslation();
-  const { control } = form;
-
-  const focusOnReturn = name => ({
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(name),
-  });
+  const { control, getNextFieldProps } = form;
 
   return (
     <>
       <SectionHeading hasMarker title={t('application.sections.pharmacy')} />
-      <PharmacyNameField control={control} {...focusOnReturn('license_no')} />
+      <PharmacyNameField
+        control={control}
+        {...getNextFieldProps('license_no')}
+      />
       <Row gap="md" align="flex-start">
         <FormTextField
           fill
@@ -36,7 +33,7 @@ const ApplicationFields = ({ form, scrollRef }) => {
           label={t('application.fields.licenseNo')}
           maxLength={MAX_NUMBER_LENGTH}
           inputMode="numeric"
-          {...focusOnReturn('tax_no')}
+          {...getNextFieldProps('tax_no')}
         />
         <FormTextField
           fill
@@ -45,7 +42,7 @@ const ApplicationFields = ({ form, scrollRef }) => {
           label={t('application.fields.taxNo')}
           maxLength={MAX_NUMBER_LENGTH}
           inputMode="numeric"
-          {...focusOnReturn('phone')}
+          {...getNextFieldProps('phone')}
         />
       </Row>
       <PhoneField control={control} hint={t('application.hints.phone')} />

@@ -4,7 +4,7 @@ import Card from '../../../components/view/Card';
 import ListRow from '../../../components/view/ListRow';
 import useFormatters from '../../../hooks/useFormatters';
 
-/** Where a pending application stands. */
+/** The progress of a pending application. */
 const ApplicationSteps = ({ submittedAt }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useChangeCartQuantity, useRemoveCartLine } from '../../../api/cart';
@@ -13,27 +13,12 @@ import Touchable from '../../../components/view/Touchable';
 import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import useIsOnline from '../../../hooks/useIsOnline';
+import useUnsavedQuantity from '../../../hooks/useUnsavedQuantity';
 import { MIN_TOUCH_SIZE, spacing } from '../../../styles/theme';
 import { getUnitPrice } from '../../../utils/pricing';
 import { MAX_QTY } from '../listings/editor/fieldSchemas';
 import LineChangeNotice from './LineChangeNotice';
 import { needsReview } from './lineChanges';
-
-/** The quantity on screen follows the taps at once, and returns to the server's if saving fails. */
-const useLineQuantity = line => {
-  const changeQuantity = useChangeCartQuantity(line.id);
-  const [unsavedQty, setUnsavedQty] = useState(null);
-
-  const handleChange = qty => {
-    setUnsavedQty(qty);
-    // Only the callback of the latest call runs.
-    changeQuantity.mutate(qty, { onSettled: () => setUnsavedQty(null) });
-  };
-
-  return unsavedQty === null
-    ? [line.current.qty, line.current.unit_price_kurus, handleChange]
-    : [unsavedQty, getUnitPrice(line.offer, unsavedQty), handleChange];
-};
 
 const CartLineItem = ({ line }) => {
   const { t } = useTranslation();
@@ -41,10 +26,17 @@ const CartLineItem = ({ line }) => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const removeLine = useRemoveCartLine(line.id);
-  const [qty, unitPriceKurus, handleQuantityChange] = useLineQuantity(line);
+  const [unsavedQty, changeQty] = useUnsavedQuantity(
+    useChangeCartQuantity(line.id),
+  );
 
   const { offer, current } = line;
   const { product } = offer;
+  const qty = unsavedQty ?? current.qty;
+  const unitPriceKurus =
+    unsavedQty === null
+      ? current.unit_price_kurus
+      : getUnitPrice(offer, unsavedQty);
   const isAvailable = !line.unavailability_reason;
   const isEditable = isAvailable && !line.is_reserved;
   const isDisabled = !isOnline || removeLine.isPending;
@@ -103,7 +95,7 @@ const CartLineItem = ({ line }) => {
                   max={Math.min(current.qty_available, MAX_QTY)}
                   label={t('cart.quantityOf', { name: product.name })}
                   disabled={isDisabled}
-                  onChange={handleQuantityChange}
+                  onChange={changeQty}
                 />
               ) : (
                 <StatusChip

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../api/member';
 import IconTile from '../../../components/icons/IconTile';
-import PackageIllustration from '../../../components/icons/PackageIllustration';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
-import ListRow from '../../../components/view/ListRow';
 import Notice from '../../../components/view/Notice';
+import ProductRow from '../../../components/view/ProductRow';
 import Row from '../../../components/view/Row';
 import SectionHeading from '../../../components/view/SectionHeading';
 import Typography from '../../../components/view/Typography';
@@ -35,14 +34,11 @@ const AddressCard = () => {
 
 const SummaryLine = ({ line }) => {
   const { formatInteger, formatKurus } = useFormatters();
-  const { name, category, form } = line.offer.product;
   const { qty, unit_price_kurus: unitPriceKurus } = line.current;
   return (
-    <ListRow
-      leading={
-        <PackageIllustration category={category} form={form} size={40} />
-      }
-      title={name}
+    <ProductRow
+      product={line.offer.product}
+      pictureSize={40}
       subtitle={`${formatInteger(qty)} × ${formatKurus(unitPriceKurus)}`}
       trailing={
         <Typography variant="bodyStrong">

@@ -74,7 +74,7 @@ const PendingActionRow = ({ action }) => {
   );
 };
 
-/** What waits for the member, the most urgent first. */
+/** The member's pending actions, the most urgent first. */
 const PendingActionCard = ({ actions }) => (
   <Card gap="sm" padding="md">
     {actions.map((action, index) => (

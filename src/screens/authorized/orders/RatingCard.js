@@ -2,23 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRateOrder } from '../../../api/orders';
 import TextField from '../../../components/form/TextField';
-import Icon from '../../../components/icons/Icon';
 import DiscardGuard from '../../../components/modals/DiscardGuard';
 import ActionButton from '../../../components/view/ActionButton';
 import Card from '../../../components/view/Card';
 import IconButton from '../../../components/view/IconButton';
 import OfflineReason from '../../../components/view/OfflineReason';
+import RatingStars, {
+  getStarStyle,
+  SCORES,
+} from '../../../components/view/RatingStars';
 import Row from '../../../components/view/Row';
 import SectionHeading from '../../../components/view/SectionHeading';
 import Typography from '../../../components/view/Typography';
 
-const SCORES = [1, 2, 3, 4, 5];
 const MAX_COMMENT_LENGTH = 500;
-
-const getStarStyle = isFilled =>
-  isFilled
-    ? { icon: 'star', color: 'accent' }
-    : { icon: 'star-outline', color: 'foregroundMuted' };
 
 const RatingForm = ({ order }) => {
   const { t } = useTranslation();
@@ -81,19 +78,7 @@ const RatingCard = ({ order }) => {
     <Card gap="sm">
       <SectionHeading
         title={t(`orders.rating.title.${order.side}`)}
-        action={
-          <Row
-            gap="none"
-            accessible
-            role="img"
-            aria-label={t('orders.rating.stars', { count: rating.score })}
-          >
-            {SCORES.map(option => {
-              const { icon, color } = getStarStyle(option <= rating.score);
-              return <Icon key={option} name={icon} color={color} />;
-            })}
-          </Row>
-        }
+        action={<RatingStars score={rating.score} />}
       />
       {Boolean(rating.comment) && <Typography>{rating.comment}</Typography>}
     </Card>

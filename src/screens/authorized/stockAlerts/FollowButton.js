@@ -11,7 +11,7 @@ const FollowButton = ({ product, hasLabel }) => {
   const { t } = useTranslation();
   const isFollowed = useIsFollowed()(product.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const Button = hasLabel ? LinkButton : IconButton;
+  const ButtonComponent = hasLabel ? LinkButton : IconButton;
 
   const openSheet = () => {
     Keyboard.dismiss();
@@ -20,7 +20,7 @@ const FollowButton = ({ product, hasLabel }) => {
 
   return (
     <>
-      <Button
+      <ButtonComponent
         icon={isFollowed ? 'bell-check' : 'bell-plus-outline'}
         color={isFollowed ? 'statusSuccess' : 'accentForeground'}
         label={

@@ -9,6 +9,7 @@ import BottomSheet from '../../../components/modals/BottomSheet';
 import ActionButton from '../../../components/view/ActionButton';
 import LinkButton from '../../../components/view/LinkButton';
 import OfflineReason from '../../../components/view/OfflineReason';
+import ProductRow from '../../../components/view/ProductRow';
 import QueryFallback from '../../../components/view/QueryFallback';
 import { showSuccessToast } from '../../../components/view/ToastHost';
 import Typography from '../../../components/view/Typography';
@@ -17,7 +18,6 @@ import useValidatedForm from '../../../hooks/useValidatedForm';
 import { createPriceSchema, parseKurus } from '../listings/editor/fieldSchemas';
 import PriceField from '../listings/editor/PriceField';
 import useRequestNotificationPermission from '../notifications/useRequestNotificationPermission';
-import ProductRow from './ProductRow';
 
 const createFormSchema = t =>
   z.object({

@@ -5,12 +5,12 @@ import Column from '../../../components/view/Column';
 import Divider from '../../../components/view/Divider';
 import IconButton from '../../../components/view/IconButton';
 import LinkButton from '../../../components/view/LinkButton';
+import ProductRow from '../../../components/view/ProductRow';
 import Row from '../../../components/view/Row';
 import StatusChip from '../../../components/view/StatusChip';
 import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import { formatGtin } from '../../../utils/gtin';
-import ProductRow from './ProductRow';
 
 const StockAlertCard = ({ alert, onEdit }) => {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useProductSearchQuery } from '../../../api/products';
 import Card from '../../../components/view/Card';
 import Column from '../../../components/view/Column';
+import ProductRow from '../../../components/view/ProductRow';
 import SectionHeading from '../../../components/view/SectionHeading';
 import Typography from '../../../components/view/Typography';
 import FollowButton from './FollowButton';
-import ProductRow from './ProductRow';
 
 /** For a search without offers: the catalog products that match `text`, or else `fallback`. */
 const UnofferedProducts = ({ text, fallback }) => {

@@ -1,9 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareFile, XLSX_TYPE } from '../../../api/files';
-import { getErrorMessage } from '../../../api/RequestError';
 import { usePreviewFile } from '../../../api/stockImports';
-import { MAX_UPLOAD_BYTES } from '../../../api/uploads';
 import IconTile from '../../../components/icons/IconTile';
 import ActionButton from '../../../components/view/ActionButton';
 import Card from '../../../components/view/Card';
@@ -14,6 +11,7 @@ import LoadingPlaceholder from '../../../components/view/LoadingPlaceholder';
 import Notice from '../../../components/view/Notice';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import { useDeviceAdapters } from '../../../device/DeviceAdaptersContext';
+import useFileUpload from '../../../hooks/useFileUpload';
 
 // Android's providers disagree on the types of CSV and ODS. The server goes by the content.
 const FILE_TYPES = [
@@ -71,51 +69,32 @@ const Instructions = () => {
 const FileStep = ({ onRead }) => {
   const { t } = useTranslation();
   const { filePicker } = useDeviceAdapters();
-  const mutation = usePreviewFile();
-  const [pickerMessage, setPickerMessage] = useState(null);
-  const abortController = useRef();
+  const uploader = useFileUpload(
+    usePreviewFile(),
+    (preview, file) => onRead({ ...preview, file }),
+    {
+      tooLarge: t('stockImport.file.tooLarge'),
+      pickerFailed: t('stockImport.file.pickerFailed'),
+    },
+  );
+  const { errorMessage, fileName } = uploader;
 
-  useEffect(() => () => abortController.current?.abort(), []);
+  const handlePick = () =>
+    uploader.pickAndUpload(() => filePicker.pickDocument(FILE_TYPES));
 
-  const readFile = file => {
-    abortController.current = new AbortController();
-    mutation.mutate(
-      { file, signal: abortController.current.signal },
-      { onSuccess: preview => onRead({ ...preview, file }) },
-    );
-  };
-
-  const handlePick = async () => {
-    mutation.reset();
-    setPickerMessage(null);
-    try {
-      const file = await filePicker.pickDocument(FILE_TYPES);
-      if (file?.size > MAX_UPLOAD_BYTES) {
-        setPickerMessage(t('stockImport.file.tooLarge'));
-      } else if (file) {
-        readFile(file);
-      }
-    } catch {
-      setPickerMessage(t('stockImport.file.pickerFailed'));
-    }
-  };
-
-  const handleCancel = () => {
-    mutation.reset();
-    abortController.current.abort();
-  };
-
-  const file = mutation.variables?.file;
-  if (mutation.isPending) {
+  if (uploader.isPending) {
     return (
       <ScreenLayout title={t('stockImport.title')}>
         <Card>
           <ListRow
             leading={<IconTile name="file-table" tone="success" size={40} />}
-            title={file.name}
+            title={fileName}
             subtitle={t('stockImport.file.reading')}
             trailing={
-              <LinkButton label={t('common.cancel')} onPress={handleCancel} />
+              <LinkButton
+                label={t('common.cancel')}
+                onPress={uploader.cancelUpload}
+              />
             }
           />
         </Card>
@@ -124,13 +103,11 @@ const FileStep = ({ onRead }) => {
     );
   }
 
-  const { error } = mutation;
-  const errorMessage = error ? getErrorMessage(error) : pickerMessage;
-  const retryButton = error && ![413, 422].includes(error.status) && (
+  const retryButton = uploader.canRetry && (
     <LinkButton
       requiresNetwork
       label={t('common.retry')}
-      onPress={() => readFile(file)}
+      onPress={uploader.retryUpload}
     />
   );
 
@@ -150,7 +127,7 @@ const FileStep = ({ onRead }) => {
         <Notice
           tone="error"
           icon="alert-circle"
-          title={file?.name}
+          title={fileName}
           message={errorMessage}
           action={retryButton}
         />

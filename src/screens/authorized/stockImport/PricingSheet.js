@@ -1,10 +1,8 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ToggleRow from '../../../components/form/ToggleRow';
 import ConfirmationSheet from '../../../components/modals/ConfirmationSheet';
 import Typography from '../../../components/view/Typography';
 import useValidatedForm from '../../../hooks/useValidatedForm';
-import ExpiryStepFields from '../listings/editor/ExpiryStepFields';
+import ExpiryPricingFields from '../listings/editor/ExpiryPricingFields';
 import FieldRows from '../listings/editor/FieldRows';
 import FormattingField from '../listings/editor/FormattingField';
 import { MAX_TIER_COUNT } from '../listings/editor/TierFields';
@@ -20,10 +18,6 @@ const PricingSheet = ({ pricing, onChange, onClose }) => {
   const { t } = useTranslation();
   const form = useValidatedForm(createPricingSchema(t), formatPricing(pricing));
   const { control } = form;
-  const { field: expiryToggle } = useController({
-    control,
-    name: 'expiry_pricing.is_enabled',
-  });
 
   const handleApply = form.handleSubmit(values => {
     onChange(parsePricing(values));
@@ -68,24 +62,15 @@ const PricingSheet = ({ pricing, onChange, onClose }) => {
         }
         renderFields={renderTierFields}
       />
-      <ToggleRow
-        label={t('listings.expiryPricing.toggle')}
-        description={t('listings.expiryPricing.description')}
-        value={expiryToggle.value}
-        onChange={expiryToggle.onChange}
-      />
-      {expiryToggle.value && (
-        <>
-          <ExpiryStepFields control={control} name="expiry_pricing.steps" />
-          <FormattingField
-            control={control}
-            name="expiry_pricing.min_price_percent"
-            label={t('stockImport.pricing.minimum')}
-            hint={t('stockImport.pricing.minimumHint')}
-            inputMode="numeric"
-          />
-        </>
-      )}
+      <ExpiryPricingFields control={control}>
+        <FormattingField
+          control={control}
+          name="expiry_pricing.min_price_percent"
+          label={t('stockImport.pricing.minimum')}
+          hint={t('stockImport.pricing.minimumHint')}
+          inputMode="numeric"
+        />
+      </ExpiryPricingFields>
     </ConfirmationSheet>
   );
 };

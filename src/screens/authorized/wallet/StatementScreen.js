@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareFile } from '../../../api/files';
-import { getStatementFile, useStatement } from '../../../api/wallet';
+import { getStatementFile, useStatementQuery } from '../../../api/wallet';
 import ActionButton from '../../../components/view/ActionButton';
 import EmptyState from '../../../components/view/EmptyState';
 import QueryContent from '../../../components/view/QueryContent';
@@ -15,7 +15,7 @@ const YEAR_AND_MONTH_LENGTH = 'YYYY-MM'.length;
 const StatementScreen = () => {
   const { t } = useTranslation();
   const [month, setMonth] = useState(getCurrentMonth);
-  const query = useStatement(month);
+  const query = useStatementQuery(month);
   const shareFile = useShareFile();
   const hasEntries = SECTION_NAMES.some(
     name => query.data?.[name].entry_count > 0,

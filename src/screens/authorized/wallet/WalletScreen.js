@@ -15,7 +15,7 @@ import WalletOverview from './WalletOverview';
 
 const WalletScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const canList = useMember().status === 'approved';
+  const canCreateListing = useMember().status === 'approved';
   const { wallet, query } = useWallet();
   const [selectedId, setSelectedId] = useState(null);
   const payouts = query.data?.pages.flatMap(page => page.items) ?? [];
@@ -57,7 +57,9 @@ const WalletScreen = ({ navigation }) => {
             message={t('wallet.empty.message')}
             actionLabel={t('wallet.empty.action')}
             onAction={
-              canList ? () => navigation.navigate('ListingEditor') : undefined
+              canCreateListing
+                ? () => navigation.navigate('ListingEditor')
+                : undefined
             }
           />
         }

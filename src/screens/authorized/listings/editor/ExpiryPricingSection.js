@@ -1,6 +1,5 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ToggleRow from '../../../../components/form/ToggleRow';
 import Card from '../../../../components/view/Card';
 import Column from '../../../../components/view/Column';
 import Row from '../../../../components/view/Row';
@@ -14,7 +13,7 @@ import {
   getStepDate,
 } from '../../../../utils/expiryPricing';
 import useFormatPriceRange from '../useFormatPriceRange';
-import ExpiryStepFields from './ExpiryStepFields';
+import ExpiryPricingFields from './ExpiryPricingFields';
 import { parsePreviewTerms } from './listingValues';
 import PriceField from './PriceField';
 
@@ -52,33 +51,20 @@ const PriceSchedule = ({ terms }) => {
 
 const ExpiryPricingSection = ({ control }) => {
   const { t } = useTranslation();
-  const { field } = useController({
-    control,
-    name: 'expiry_pricing.is_enabled',
-  });
   const terms = parsePreviewTerms(useWatch({ control }));
 
   return (
     <Column gap="sm">
       <SectionHeading hasMarker title={t('listings.expiryPricing.title')} />
-      <ToggleRow
-        label={t('listings.expiryPricing.toggle')}
-        description={t('listings.expiryPricing.description')}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      {field.value && (
-        <>
-          <ExpiryStepFields control={control} name="expiry_pricing.steps" />
-          <PriceField
-            control={control}
-            name="expiry_pricing.min_unit_price_kurus"
-            label={t('listings.expiryPricing.minimum')}
-            hint={t('listings.expiryPricing.minimumHint')}
-          />
-          {terms?.expiry_pricing && <PriceSchedule terms={terms} />}
-        </>
-      )}
+      <ExpiryPricingFields control={control}>
+        <PriceField
+          control={control}
+          name="expiry_pricing.min_unit_price_kurus"
+          label={t('listings.expiryPricing.minimum')}
+          hint={t('listings.expiryPricing.minimumHint')}
+        />
+        {terms?.expiry_pricing && <PriceSchedule terms={terms} />}
+      </ExpiryPricingFields>
     </Column>
   );
 };

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCompetitionQuery } from '../../../../api/listings';
-import PackageIllustration from '../../../../components/icons/PackageIllustration';
 import Card from '../../../../components/view/Card';
-import ListRow from '../../../../components/view/ListRow';
+import ProductRow from '../../../../components/view/ProductRow';
 import useFormatters from '../../../../hooks/useFormatters';
 import { palette } from '../../../../styles/theme';
 import { formatGtin } from '../../../../utils/gtin';
@@ -33,16 +32,9 @@ const ProductSummary = ({ product, action }) => {
 
   return (
     <Card padding="sm" style={styles.card}>
-      <ListRow
-        title={product.name}
+      <ProductRow
+        product={product}
         subtitle={describeCompetition()}
-        leading={
-          <PackageIllustration
-            category={product.category}
-            form={product.form}
-            size={52}
-          />
-        }
         trailing={action}
       />
       <DemandNotice productId={product.id} />

@@ -20,7 +20,7 @@ const StockFields = ({ form, minShelfLifeDays }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const { control } = form;
+  const { control, getNextFieldProps } = form;
 
   const formatExpiry = text => {
     const date = parseExpiry(text);
@@ -31,12 +31,6 @@ const StockFields = ({ form, minShelfLifeDays }) => {
     Keyboard.dismiss();
     setIsCalendarOpen(true);
   };
-
-  const getNextFieldProps = name => ({
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(name),
-  });
 
   return (
     <Column gap="sm">

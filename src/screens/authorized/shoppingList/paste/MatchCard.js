@@ -5,10 +5,10 @@ import ProductPickerSheet from '../../../../components/modals/ProductPickerSheet
 import Card from '../../../../components/view/Card';
 import Column from '../../../../components/view/Column';
 import LinkButton from '../../../../components/view/LinkButton';
+import ProductRow from '../../../../components/view/ProductRow';
 import Row from '../../../../components/view/Row';
 import StatusChip from '../../../../components/view/StatusChip';
 import Typography from '../../../../components/view/Typography';
-import ProductRow from '../../stockAlerts/ProductRow';
 import ProductQuantity from '../ProductQuantity';
 
 const STATUS_TONES = {
@@ -37,7 +37,7 @@ const MatchCard = ({ row, onChange }) => {
   const [isSearching, setIsSearching] = useState(false);
   const { match, product, qty } = row;
   const status = getStatus(row);
-  const isAsking = STATUS_TONES[status] === 'warning';
+  const needsChoice = STATUS_TONES[status] === 'warning';
 
   const selectProduct = selected =>
     onChange({ product: selected, isSkipped: false });
@@ -65,7 +65,7 @@ const MatchCard = ({ row, onChange }) => {
           onRemove={skipLine}
         />
       )}
-      {isAsking &&
+      {needsChoice &&
         match.candidates.map(candidate => (
           <ProductRow
             key={candidate.id}
@@ -84,7 +84,7 @@ const MatchCard = ({ row, onChange }) => {
             label={t('shoppingList.review.search')}
             onPress={() => setIsSearching(true)}
           />
-          {isAsking && (
+          {needsChoice && (
             <LinkButton
               color="foregroundMuted"
               label={t('shoppingList.review.skip')}

@@ -30,10 +30,10 @@ const createRows = matches => {
   ];
 };
 
-const isUnanswered = row =>
+const isUnresolved = row =>
   !row.product && !row.isSkipped && row.match.candidates.length > 0;
 
-/** Shows the lines that need an answer first. Nothing is added until each of them has one. */
+/** Lists the rows without a product first. Nothing is added while a row is unresolved. */
 const MatchReview = ({ matches, onEditText }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ const MatchReview = ({ matches, onEditText }) => {
   const lines = rows
     .filter(row => row.product)
     .map(row => ({ product_id: row.product.id, qty: row.qty }));
-  const questionCount = rows.filter(isUnanswered).length;
+  const unresolvedCount = rows.filter(isUnresolved).length;
 
   const changeRow = (key, changes) =>
     setRows(previous =>
@@ -66,13 +66,13 @@ const MatchReview = ({ matches, onEditText }) => {
         <LabeledValue
           variant="price"
           label={t('shoppingList.review.questions')}
-          value={questionCount}
-          color={questionCount > 0 ? 'statusWarning' : undefined}
+          value={unresolvedCount}
+          color={unresolvedCount > 0 ? 'statusWarning' : undefined}
         />
         <LabeledValue
           variant="price"
           label={t('shoppingList.review.omitted')}
-          value={rows.length - lines.length - questionCount}
+          value={rows.length - lines.length - unresolvedCount}
         />
       </Row>
     </Card>
@@ -81,12 +81,12 @@ const MatchReview = ({ matches, onEditText }) => {
   const footer = (
     <ActionButton
       label={
-        questionCount > 0
-          ? t('shoppingList.review.unanswered', { count: questionCount })
+        unresolvedCount > 0
+          ? t('shoppingList.review.unanswered', { count: unresolvedCount })
           : t('shoppingList.review.add', { count: lines.length })
       }
       requiresNetwork
-      disabled={questionCount > 0 || lines.length === 0}
+      disabled={unresolvedCount > 0 || lines.length === 0}
       isLoading={addLines.isPending}
       onPress={() => addLines.mutate(lines, { onSuccess: handleSuccess })}
     />

@@ -8,10 +8,10 @@ import Divider from '../../../../components/view/Divider';
 import LinkButton from '../../../../components/view/LinkButton';
 import ListRow from '../../../../components/view/ListRow';
 import Monogram from '../../../../components/view/Monogram';
+import ProductRow from '../../../../components/view/ProductRow';
 import Row from '../../../../components/view/Row';
 import Typography from '../../../../components/view/Typography';
 import useFormatters from '../../../../hooks/useFormatters';
-import ProductRow from '../../stockAlerts/ProductRow';
 
 const MAX_THUMBNAIL_COUNT = 4;
 

@@ -3,8 +3,8 @@ import IconTile from '../../../../components/icons/IconTile';
 import Card from '../../../../components/view/Card';
 import Divider from '../../../../components/view/Divider';
 import ListRow from '../../../../components/view/ListRow';
+import ProductRow from '../../../../components/view/ProductRow';
 import Typography from '../../../../components/view/Typography';
-import ProductRow from '../../stockAlerts/ProductRow';
 import FollowShortagesButton from './FollowShortagesButton';
 
 const ShortageRow = ({ shortage }) => {

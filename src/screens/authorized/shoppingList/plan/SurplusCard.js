@@ -3,7 +3,7 @@ import IconTile from '../../../../components/icons/IconTile';
 import Card from '../../../../components/view/Card';
 import Divider from '../../../../components/view/Divider';
 import ListRow from '../../../../components/view/ListRow';
-import ProductRow from '../../stockAlerts/ProductRow';
+import ProductRow from '../../../../components/view/ProductRow';
 
 /** The products of which the plan buys more than the list asks for. */
 const SurplusCard = ({ surpluses }) => {
