@@ -1,10 +1,11 @@
-"""The SQLAlchemy session, scoped to the Flask application context."""
+"""The connection pools, and the SQLAlchemy session of each Flask application context."""
 
 import logging
 from collections.abc import Callable
+from functools import partial
 from typing import TypeVar
 
-from flask import Flask
+from flask import Flask, current_app
 from flask.globals import app_ctx
 from sqlalchemy import Engine, Select, create_engine, event, make_url
 from sqlalchemy.exc import OperationalError
@@ -16,8 +17,14 @@ from raftan.settings import Settings
 
 Entity = TypeVar("Entity")
 
-# Compiling a plan, or starting a parallel worker, takes longer than any of our queries.
-CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"
+CONNECTION_SETTINGS = {
+    "timezone": "UTC",
+    # Compiling a plan, or starting a parallel worker, takes longer than any of our queries.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default assumes a rotating disk, and prefers a table scan to a selective index.
+    "random_page_cost": "1.1",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -25,19 +32,48 @@ session_factory = sessionmaker(expire_on_commit=False)
 session = scoped_session(session_factory, scopefunc=lambda: id(app_ctx._get_current_object()))  # type: ignore[attr-defined]
 
 
-def create_database_engine(database_url: str, **options: object) -> Engine:
+def create_database_engine(
+    database_url: str, *, is_read_only: bool = False, **options: object
+) -> Engine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
-    return create_engine(
-        url, hide_parameters=True, connect_args={"options": CONNECTION_OPTIONS}, **options
-    )
+    server_settings = CONNECTION_SETTINGS | {"default_transaction_read_only": str(is_read_only)}
+    connect_args: dict[str, object] = {
+        "options": " ".join(f"-c {name}={value}" for name, value in server_settings.items())
+    }
+    if is_read_only:
+        # The best plan of a search depends on its values, so no statement is prepared.
+        connect_args["prepare_threshold"] = None
+        options.update(isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
+    return create_engine(url, hide_parameters=True, connect_args=connect_args, **options)
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    engine = create_database_engine(
-        settings.database_url, pool_size=settings.database_pool_size, pool_pre_ping=True
+    create_pooled_engine = partial(
+        create_database_engine,
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
     )
-    session_factory.configure(bind=engine)
+    app.extensions.update(
+        read_engine=create_pooled_engine(is_read_only=True),
+        write_engine=create_pooled_engine(pool_pre_ping=True),
+    )
+    session_factory.configure(bind=app.extensions["write_engine"])
     app.teardown_appcontext(remove_session)
+
+
+def use_read_engine() -> None:
+    """Run the session's statements without the round trips of a ping, BEGIN and ROLLBACK.
+
+    PostgreSQL refuses any write or row lock. The first statement may find its connection closed.
+    """
+    session.bind = current_app.extensions["read_engine"]
+
+
+def use_write_engine() -> None:
+    """Undo `use_read_engine`, in a GET route that writes or needs a snapshot."""
+    session.commit()
+    session.bind = current_app.extensions["write_engine"]
 
 
 def remove_session(_error: BaseException | None) -> None:

@@ -9,7 +9,7 @@ from flask import g, request
 from flask_smorest import Blueprint
 
 from raftan.auth.access_tokens import authenticate_access_token
-from raftan.database import session
+from raftan.database import session, use_read_engine
 from raftan.errors import FORBIDDEN, UNAUTHENTICATED, ApiError
 from raftan.models.members import Member, MemberRole, MemberStatus, Pharmacy
 
@@ -29,6 +29,8 @@ def create_access_rule(name: str, is_allowed: Callable[[Member], bool]) -> Calla
             authorization = request.authorization
             if authorization is None or authorization.type != "bearer" or not authorization.token:
                 raise ApiError(UNAUTHENTICATED)
+            if request.method == "GET":
+                use_read_engine()
             g.auth_session_id, g.member = authenticate_access_token(authorization.token)
             if not is_allowed(g.member):
                 raise ApiError(FORBIDDEN)

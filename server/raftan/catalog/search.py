@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, Text, bindparam, case, cast, func, or_, select
+from sqlalchemy import Boolean, ColumnElement, Text, and_, bindparam, case, cast, func, or_, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from raftan.catalog.gtin import normalize_gtin
@@ -45,8 +45,11 @@ class NameMatch:
 
 
 CATEGORY = cast(bindparam("category", type_=Product.category.type), Product.category.type)
-NAME_CONDITION = build_tsquery_condition(bindparam("prefix_query")) & or_(
-    CATEGORY.is_(None), Product.category == CATEGORY
+IS_RESTRICTED = Product.review_status == ProductReviewStatus.RESTRICTED
+NAME_CONDITION = and_(
+    build_tsquery_condition(bindparam("prefix_query")),
+    or_(CATEGORY.is_(None), Product.category == CATEGORY),
+    or_(bindparam("includes_restricted", type_=Boolean), ~IS_RESTRICTED),
 )
 HAS_WHOLE_WORDS = build_tsquery_condition(bindparam("word_query"))
 STARTS_WITH_TEXT = func.starts_with(Product.search_name, bindparam("first_word", type_=Text))
@@ -60,12 +63,7 @@ MATCH_COUNT_QUERY = select(func.count()).select_from(
 PRODUCTS_QUERY = (
     select(Product)
     .where(NAME_CONDITION)
-    .order_by(
-        Product.review_status == ProductReviewStatus.RESTRICTED,
-        NAME_RANK,
-        Product.search_name,
-        Product.id,
-    )
+    .order_by(IS_RESTRICTED, NAME_RANK, Product.search_name, Product.id)
     .limit(bindparam("limit"))
 )
 
@@ -76,7 +74,11 @@ def split_words(text: str) -> list[str]:
 
 
 def match_names(
-    text: str, *, category: ProductCategory | None = None, max_count: int = DEFAULT_MAX_COUNT
+    text: str,
+    *,
+    category: ProductCategory | None = None,
+    includes_restricted: bool = True,
+    max_count: int = DEFAULT_MAX_COUNT,
 ) -> NameMatch | None:
     """Count the products that `text` matches, up to `max_count`. With none, correct its typos."""
 
@@ -86,6 +88,7 @@ def match_names(
             "word_query": query.format_tsquery(suffix=""),
             "first_word": query.spellings[0][0],
             "category": category,
+            "includes_restricted": includes_restricted,
         }
         count = session.scalars(MATCH_COUNT_QUERY, {**parameters, "max_count": max_count}).one()
         return NameMatch(parameters, count, is_corrected) if count else None

@@ -9,6 +9,7 @@ from raftan.auth.access import allow_anonymous, get_current_pharmacy, require_ap
 from raftan.checkout import checkouts, payment_results, reservation
 from raftan.checkout.checkouts import CheckoutDetail
 from raftan.checkout.schemas import CheckoutSchema, IdempotencyHeaderSchema, NewCheckoutSchema
+from raftan.database import use_write_engine
 
 blueprint = Blueprint("checkout", __name__)
 
@@ -32,6 +33,7 @@ def create_checkout(idempotency_key: str, total_kurus: int) -> CheckoutDetail:
 @blueprint.response(200, CheckoutSchema)
 def get_checkout(checkout_id: UUID) -> CheckoutDetail:
     """Return a checkout. For an open one, the payment provider is asked first."""
+    use_write_engine()
     return checkouts.poll_checkout(get_current_pharmacy(), checkout_id)
 
 

@@ -2,7 +2,7 @@ from marshmallow import Schema, fields
 
 from raftan.home.overview import PendingActionType
 from raftan.offers.schemas import OfferSummarySchema
-from raftan.schema_fields import create_enum_field
+from raftan.schema_fields import SerializedNested, create_enum_field
 
 
 class PendingActionSchema(Schema):
@@ -20,4 +20,4 @@ class PendingActionSchema(Schema):
 
 class HomeOverviewSchema(Schema):
     pending_actions = fields.Nested(PendingActionSchema, many=True, required=True)
-    recent_offers = fields.Nested(OfferSummarySchema, many=True, required=True)
+    recent_offers = SerializedNested(OfferSummarySchema, many=True, required=True)

@@ -42,7 +42,13 @@ class Product(UuidModel):
     __tablename__ = "products"
     __table_args__ = (
         # Every search would scan the pending list that `fastupdate` keeps.
-        Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        Index(
+            None,
+            "search_vector",
+            "category",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
         Index(None, "review_status", "created_at", "id"),
     )
 

@@ -13,12 +13,15 @@ from raftan.errors import NOT_FOUND, ApiError
 from raftan.models.catalog import Product, ProductReviewStatus
 from raftan.models.members import Member, MemberStatus, Pharmacy
 from raftan.models.offers import Offer, OfferStatus, PauseReason, PriceTier
-from raftan.offers.summaries import ACTIVE_STATUS, IS_ACTIVE, PRODUCT_BUNDLE
+from raftan.offers.summaries import ACTIVE_STATUS, IS_ACTIVE
 from raftan.pagination import Page, paginate
 
 # An offer that is paused for any other reason was taken off the market by staff.
 PUBLIC_PAUSE_REASONS = (PauseReason.SELLER, PauseReason.EXPIRY, PauseReason.ORDER_CANCELLED)
 
+PRODUCT_BUNDLE: Bundle[Any] = Bundle(
+    "product", Product.id, Product.gtin, Product.name, Product.form, Product.category
+)
 SELLER_BUNDLE: Bundle[Any] = Bundle(
     "seller",
     Pharmacy.id,

@@ -10,7 +10,7 @@ from raftan.offers.listing_terms import MAX_QTY
 from raftan.offers.search import OfferSearch
 from raftan.offers.search_queries import MAX_RESULT_COUNT, OfferSort
 from raftan.pagination import PageQuerySchema, PageSchema
-from raftan.schema_fields import Text, create_enum_field
+from raftan.schema_fields import SerializedNested, Text, create_enum_field
 from raftan.summary_schemas import PharmacySummarySchema, ProductSummarySchema
 
 
@@ -58,7 +58,7 @@ class OfferSummarySchema(OfferStockSchema):
 
 
 class OfferSummaryPageSchema(PageSchema):
-    items = fields.Nested(OfferSummarySchema, many=True, required=True)
+    items = SerializedNested(OfferSummarySchema, many=True, required=True)
 
 
 class OfferSearchPageSchema(OfferSummaryPageSchema):

@@ -12,13 +12,13 @@ from raftan.offers.search_queries import (
     OfferSort,
     TextPlan,
     build_search_queries,
-    select_cheapest_ids,
+    select_cheapest_offers,
 )
-from raftan.offers.summaries import OfferSummary, load_offer_summaries
+from raftan.offers.summaries import OfferSummary
 from raftan.pagination import Page
 
 # Up to this many matching products, reading all of their offers is the cheapest plan.
-MAX_NARROW_PRODUCT_COUNT = 1000
+MAX_NARROW_PRODUCT_COUNT = 500
 # Up to this many, the products themselves are sorted, by rank or by their cheapest offer.
 MAX_SORTED_PRODUCT_COUNT = 3000
 
@@ -59,7 +59,10 @@ def match_text(text: str, search: OfferSearch) -> NameMatch | None:
     """Count only as many products as the choice of plan depends on."""
     sorts_products = search.sort in (OfferSort.RELEVANCE, OfferSort.PRICE)
     max_count = MAX_SORTED_PRODUCT_COUNT if sorts_products else MAX_NARROW_PRODUCT_COUNT
-    return match_names(text, category=search.category, max_count=max_count + 1)
+    # Restricted products have no offers. Counting them would select a walk that finds nothing.
+    return match_names(
+        text, category=search.category, includes_restricted=False, max_count=max_count + 1
+    )
 
 
 def choose_text_plan(match: NameMatch | None) -> TextPlan:
@@ -77,16 +80,16 @@ def load_page(
         sort = OfferSort.PRICE if "gtin" in filters else OfferSort.NEWEST
     plan = choose_text_plan(match)
     queries = build_search_queries(tuple(filters), plan, sort)
-    offer_ids = queries.offer_ids
+    summaries = queries.summaries
     # Price follows the kind of product, so a walk of the price index can pass most other offers.
     if sort is OfferSort.PRICE and plan is TextPlan.JOIN and can_sort_products and not search.city:
-        offer_ids = select_cheapest_ids(tuple(filters), search.cursor, search.limit)
+        summaries = select_cheapest_offers(tuple(filters), search.cursor, search.limit)
 
     parameters = filters | (match.parameters if match else {})
-    id_page = offer_ids.load_page(search.cursor, search.limit, **parameters)
+    summary_page = summaries.load_page(search.cursor, search.limit, **parameters)
     page = OfferSearchPage(
-        load_offer_summaries(id_page.items),
-        id_page.next_cursor,
+        summary_page.items,
+        summary_page.next_cursor,
         is_corrected=match is not None and match.is_corrected,
     )
     if search.cursor is None:

@@ -10,7 +10,7 @@ from sqlalchemy import Select, any_, bindparam, func, select, true, tuple_
 from raftan.catalog.search import CATEGORY, NAME_CONDITION, NAME_RANK
 from raftan.models.catalog import Product
 from raftan.models.offers import Offer
-from raftan.offers.summaries import IS_ACTIVE
+from raftan.offers.summaries import IS_ACTIVE, SUMMARY_COLUMN, OfferSummary
 from raftan.pagination import KeysetQuery, parse_cursor
 
 MAX_RESULT_COUNT = 500
@@ -36,7 +36,7 @@ class TextPlan(Enum):
 
 @dataclass(frozen=True)
 class SearchQueries:
-    offer_ids: KeysetQuery[UUID]
+    summaries: KeysetQuery[OfferSummary]
     result_count: Select[int]
 
 
@@ -64,6 +64,10 @@ def select_filtered_ids(filter_names: tuple[str, ...]) -> Select[UUID]:
     return select(Offer.id).where(IS_ACTIVE, *(FILTER_CONDITIONS[name] for name in filter_names))
 
 
+def select_summaries(offer_ids: Select[UUID]) -> Select[OfferSummary]:
+    return offer_ids.with_only_columns(SUMMARY_COLUMN, maintain_column_froms=True)
+
+
 def restrict_to_products(offer_ids: Select[UUID], product_ids: Select[UUID]) -> Select[UUID]:
     """An array makes the planner use the product index, where a join might not."""
     return offer_ids.where(Offer.product_id == any_(func.array(product_ids.scalar_subquery())))
@@ -84,19 +88,21 @@ def build_search_queries(
 
     if sort is not OfferSort.RELEVANCE:
         sort_key = (SORT_COLUMNS[sort], Offer.id)
-        offer_ids = KeysetQuery(matching_ids, sort_key, descending=sort is not OfferSort.PRICE)
-        return SearchQueries(offer_ids, result_count)
+        is_descending = sort is not OfferSort.PRICE
+        summaries = KeysetQuery(select_summaries(matching_ids), sort_key, descending=is_descending)
+        return SearchQueries(summaries, result_count)
 
     # With the products sorted first, only the offers of the first few are read.
     product_key = [NAME_RANK.label("rank"), Product.search_name, Product.id]
     products = select(*product_key).where(NAME_CONDITION).order_by(*product_key).subquery()
     ranked_ids = filtered_ids.join(products, Offer.product_id == products.c.id)
-    return SearchQueries(KeysetQuery(ranked_ids, [*products.c, *PRICE_KEY]), result_count)
+    summaries = KeysetQuery(select_summaries(ranked_ids), [*products.c, *PRICE_KEY])
+    return SearchQueries(summaries, result_count)
 
 
-def select_cheapest_ids(
+def select_cheapest_offers(
     filter_names: tuple[str, ...], cursor: str | None, limit: int
-) -> KeysetQuery[UUID]:
+) -> KeysetQuery[OfferSummary]:
     """Select the offers of the products that can appear on the next page of the price order.
 
     The n cheapest offers belong to the n products with the cheapest first offers.
@@ -106,18 +112,16 @@ def select_cheapest_ids(
     if cursor is not None:
         key = tuple_(*PRICE_KEY)
         remaining_offers = remaining_offers.where(key > parse_cursor(key, cursor))
+    # In the order of their ids, the products read the index of offers from start to end.
+    products = select(Product.id).where(NAME_CONDITION).order_by(Product.id).subquery()
     first_offer = (
-        remaining_offers.where(Offer.product_id == Product.id)
+        remaining_offers.where(Offer.product_id == products.c.id)
         .order_by(*PRICE_KEY)
         .limit(1)
-        .correlate(Product)
+        .correlate(products)
         .lateral()
     )
     product_ids = (
-        select(Product.id)
-        .join(first_offer, true())
-        .where(NAME_CONDITION)
-        .order_by(*first_offer.c)
-        .limit(limit + 1)
+        select(products.c.id).join(first_offer, true()).order_by(*first_offer.c).limit(limit + 1)
     )
-    return KeysetQuery(restrict_to_products(filtered_ids, product_ids), PRICE_KEY)
+    return KeysetQuery(select_summaries(restrict_to_products(filtered_ids, product_ids)), PRICE_KEY)

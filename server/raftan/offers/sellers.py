@@ -11,7 +11,7 @@ from raftan.models.members import Member, MemberStatus, Pharmacy
 from raftan.models.offers import Offer
 from raftan.models.orders import Order
 from raftan.models.ratings import Rating
-from raftan.offers.summaries import IS_ACTIVE, OfferSummary, load_offer_summaries
+from raftan.offers.summaries import ACTIVE_SUMMARIES, IS_ACTIVE, OfferSummary
 from raftan.pagination import Page, paginate
 
 
@@ -39,11 +39,8 @@ def get_seller_profile(pharmacy_id: UUID) -> SellerProfile:
 
 
 def list_seller_offers(pharmacy_id: UUID, cursor: str | None, limit: int) -> Page[OfferSummary]:
-    statement = select(Offer.id).where(
-        Offer.seller_pharmacy_id == get_seller(pharmacy_id).id, IS_ACTIVE
-    )
-    id_page = paginate(statement, [Offer.created_at, Offer.id], cursor, limit, descending=True)
-    return Page(load_offer_summaries(id_page.items), id_page.next_cursor)
+    statement = ACTIVE_SUMMARIES.where(Offer.seller_pharmacy_id == get_seller(pharmacy_id).id)
+    return paginate(statement, [Offer.created_at, Offer.id], cursor, limit, descending=True)
 
 
 def list_seller_ratings(pharmacy_id: UUID, cursor: str | None, limit: int) -> Page[Rating]:

@@ -1,10 +1,9 @@
-"""Loads the rows of offer lists as dictionaries, which cost a fraction of ORM instances."""
+"""The rows of offer lists, which PostgreSQL builds in the JSON form of OfferSummarySchema."""
 
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ARRAY, Result, Select, Uuid, any_, bindparam, literal_column, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy import JSON, ColumnElement, ScalarSelect, bindparam, func, literal_column, select
+from sqlalchemy.orm import aliased
 
 from raftan.database import session
 from raftan.models.catalog import Product
@@ -16,40 +15,46 @@ OfferSummary = dict[str, Any]
 ACTIVE_STATUS = literal_column("'active'", Offer.status.type)
 IS_ACTIVE = Offer.status == ACTIVE_STATUS
 
-PRODUCT_BUNDLE: Bundle[Any] = Bundle(
-    "product", Product.id, Product.gtin, Product.name, Product.form, Product.category
+
+def build_json_object(*columns: Any) -> ColumnElement[dict[str, Any]]:
+    arguments: list[ColumnElement[Any]] = []
+    for column in columns:
+        arguments += [literal_column(f"'{column.key}'"), column]
+    return func.json_build_object(*arguments, type_=JSON)
+
+
+def build_summary_column() -> ScalarSelect[OfferSummary]:
+    """A subquery runs after the sort and the limit, so the outer scan can stay index-only."""
+    offer, product = aliased(Offer), aliased(Product)
+    product_summary = build_json_object(
+        product.id, product.gtin, product.name, product.form, product.category
+    )
+    summary = build_json_object(
+        offer.id,
+        offer.seller_pharmacy_id,
+        offer.seller_city,
+        offer.expiry_date,
+        offer.qty_available,
+        offer.list_unit_price_kurus,
+        offer.best_min_qty,
+        offer.best_unit_price_kurus,
+        offer.best_discount_tenths,
+        product_summary.label("product"),
+    )
+    return (
+        select(summary)
+        .where(offer.id == Offer.id, product.id == offer.product_id)
+        .correlate(Offer)
+        .scalar_subquery()
+    )
+
+
+SUMMARY_COLUMN = build_summary_column()
+ACTIVE_SUMMARIES = select(SUMMARY_COLUMN).select_from(Offer).where(IS_ACTIVE)
+NEWEST_SUMMARIES_QUERY = ACTIVE_SUMMARIES.order_by(Offer.created_at.desc(), Offer.id.desc()).limit(
+    bindparam("limit")
 )
-SUMMARY_SELECT: Select[*tuple[Any, ...]] = select(
-    Offer.id,
-    Offer.seller_pharmacy_id,
-    Offer.seller_city,
-    Offer.expiry_date,
-    Offer.qty_available,
-    Offer.list_unit_price_kurus,
-    Offer.best_min_qty,
-    Offer.best_unit_price_kurus,
-    Offer.best_discount_tenths,
-    PRODUCT_BUNDLE,
-).join(Offer.product)
-
-SUMMARIES_QUERY = SUMMARY_SELECT.where(Offer.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
-NEWEST_SUMMARIES_QUERY = (
-    SUMMARY_SELECT.where(IS_ACTIVE)
-    .order_by(Offer.created_at.desc(), Offer.id.desc())
-    .limit(bindparam("limit"))
-)
-
-
-def create_summaries(rows: Result[*tuple[Any, ...]]) -> list[OfferSummary]:
-    return [{**row._asdict(), "product": row.product._asdict()} for row in rows]
-
-
-def load_offer_summaries(offer_ids: list[UUID]) -> list[OfferSummary]:
-    """Return the summaries in the order of `offer_ids`."""
-    summaries = create_summaries(session.execute(SUMMARIES_QUERY, {"ids": offer_ids}))
-    summaries_by_id = {summary["id"]: summary for summary in summaries}
-    return [summaries_by_id[offer_id] for offer_id in offer_ids]
 
 
 def list_newest_offers(limit: int) -> list[OfferSummary]:
-    return create_summaries(session.execute(NEWEST_SUMMARIES_QUERY, {"limit": limit}))
+    return list(session.scalars(NEWEST_SUMMARIES_QUERY, {"limit": limit}))

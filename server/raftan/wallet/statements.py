@@ -7,7 +7,7 @@ from typing import Any
 from sqlalchemy import func, select
 
 from raftan.clock import get_current_time, get_istanbul_date
-from raftan.database import session
+from raftan.database import session, use_write_engine
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order
 from raftan.money import divide_half_up
@@ -59,7 +59,7 @@ def get_statement(pharmacy: Pharmacy, month: date) -> Statement:
 
 def begin_snapshot() -> None:
     """Make the following queries agree with each other, also while a worker sends a transfer."""
-    session.commit()
+    use_write_engine()
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 

@@ -5,6 +5,7 @@ import pytest
 from dev.factories import OfferFactory, PharmacyFactory, ProductFactory
 from raftan.models.offers import OfferStatus
 from raftan.offers import search as offer_search
+from raftan.offers.schemas import OfferSummarySchema
 from tests.support.database import record_queries
 
 SORTS = ["relevance", "price", "discount", "expiry", "newest"]
@@ -37,6 +38,23 @@ def test_row_shows_the_best_reachable_tier(search_offers):
     [item] = search_offers()["items"]
 
     assert (item["best_min_qty"], item["best_unit_price_kurus"]) == (10, 8500)
+
+
+def test_row_has_the_form_of_its_schema(search_offers):
+    OfferFactory(product__name='Krem "Çift" \\ Etki', product__form="tube")
+    schema = OfferSummarySchema()
+
+    [item] = search_offers()["items"]
+
+    assert schema.dump(schema.load(item)) == item
+
+
+def test_restricted_products_do_not_select_the_plan(search_offers, monkeypatch):
+    monkeypatch.setattr(offer_search, "MAX_SORTED_PRODUCT_COUNT", 2)
+    ProductFactory.create_batch(3, name="Krem İlaç", review_status="restricted")
+    offers = [OfferFactory(product__name=name) for name in ("Krem Dermalis", "Dermalis Kremi")]
+
+    assert list_ids(search_offers(q="krem")) == format_ids(*offers)
 
 
 @pytest.mark.parametrize("status", sorted(set(OfferStatus) - {OfferStatus.ACTIVE}))

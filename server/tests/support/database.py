@@ -23,16 +23,18 @@ def list_rows(model, **filters):
 def record_queries():
     """Yield a list that receives the SQL of each statement that the block executes."""
     statements = []
-    engine = session.get_bind()
+    engines = [current_app.extensions[name] for name in ("read_engine", "write_engine")]
 
     def append_statement(_connection, _cursor, statement, *_):
         statements.append(statement)
 
-    event.listen(engine, "before_cursor_execute", append_statement)
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", append_statement)
     try:
         yield statements
     finally:
-        event.remove(engine, "before_cursor_execute", append_statement)
+        for engine in engines:
+            event.remove(engine, "before_cursor_execute", append_statement)
 
 
 def run_concurrently(*functions):
