@@ -7,7 +7,7 @@ from sqlalchemy import func, select, update
 from raftan.clock import get_current_time
 from raftan.database import session
 from raftan.models.notifications import Notification
-from raftan.models.shipments import Shipment
+from raftan.models.shipments import Shipment, ShipmentStatus
 from raftan.models.transfers import Payout, Refund, TransferStatus
 
 # Longer than any live process holds a lease, since the fake gateways answer at once.
@@ -20,11 +20,15 @@ DEADLINES = [
     (Notification.push_due_at, Notification.push_due_at.is_not(None)),
     (Notification.email_due_at, Notification.email_due_at.is_not(None)),
     (Shipment.lease_expires_at, Shipment.lease_expires_at > func.now()),
+    (
+        Shipment.request_expires_at,
+        (Shipment.request_expires_at > func.now()) & (Shipment.status == ShipmentStatus.REQUESTED),
+    ),
 ]
 
 
 def shorten_deadlines() -> None:
-    """Move each payout date, lease and retry to at most MAX_WAIT from now."""
+    """Move each of DEADLINES to at most MAX_WAIT from now."""
     latest_time = get_current_time() + MAX_WAIT
     for deadline, is_unfinished in DEADLINES:
         model = deadline.class_

@@ -11,6 +11,7 @@ from tests.support.client import create_auth_session
 BUYER_COUNT = 8
 SELLER_COUNT = 4
 OFFER_COUNT = 16
+INITIAL_STOCK = 9999
 
 
 @dataclass
@@ -29,7 +30,7 @@ def create_market(api_urls: list[str]) -> Market:
     sellers_by_offer_id = {}
     for offer_index in range(OFFER_COUNT):
         seller_index = offer_index % SELLER_COUNT
-        offer = OfferFactory(seller=pharmacies[seller_index], qty_available=9999)
+        offer = OfferFactory(seller=pharmacies[seller_index], qty_available=INITIAL_STOCK)
         sellers_by_offer_id[str(offer.id)] = clients[seller_index]
     return Market(
         buyers=clients[SELLER_COUNT:],

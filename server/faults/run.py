@@ -4,6 +4,7 @@ import time
 from collections import Counter
 from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
+from itertools import count
 from random import Random
 from threading import Event
 from typing import cast
@@ -17,7 +18,7 @@ from faults.clients import ApiClient
 from faults.deadlines import count_unfinished_jobs, shorten_deadlines
 from faults.deployment import Deployment
 from faults.injection import Fault, list_faults
-from faults.market import create_market
+from faults.market import INITIAL_STOCK, create_market
 from faults.trades import run_trade
 from raftan.app_context import get_gateways
 from raftan.database import session
@@ -45,41 +46,49 @@ class FaultRun:
         trade_count = len(self.expected_statuses)
         print(f"{elapsed_seconds:4.0f} s {trade_count:4} trades  {message}", flush=True)
 
-    def wait_until(self, condition: Callable[[], bool], timeout_seconds: int, goal: str) -> None:
+    def wait_until(
+        self, condition: Callable[[], bool], timeout_seconds: int, description: str
+    ) -> None:
         """Poll `condition`, and meanwhile reconnect closed sockets as the app does."""
         deadline = time.monotonic() + timeout_seconds
         while not condition():
             if time.monotonic() > deadline:
-                raise TimeoutError(f"waited {timeout_seconds} s for {goal}")
+                raise TimeoutError(f"waited {timeout_seconds} s for {description}")
             shorten_deadlines()
             for receiver in self.market.push_receivers:
                 receiver.connect_if_closed()
             time.sleep(POLL_INTERVAL_SECONDS)
 
     def run_trades(self, trade_count: int, faults: Sequence[tuple[int, Fault]] = ()) -> None:
+        """Trade past `trade_count` while a fault is pending, so that none hits an idle system."""
         receivers = self.market.push_receivers
         self.wait_until(
             lambda: all(receiver.socket.connected for receiver in receivers),
             RECOVERY_TIMEOUT_SECONDS,
             "every socket to connect",
         )
-        seeds = iter([self.random.random() for _ in range(trade_count)])
+        first_seed = self.random.getrandbits(32)
+        trade_indexes = count()
         pending_faults = list(faults)
         is_stopped = Event()
 
         def run_buyer(buyer: ApiClient) -> None:
-            while not is_stopped.is_set() and (seed := next(seeds, None)) is not None:
-                order_id, status = run_trade(self.market, buyer, self.provider, Random(seed))
+            for trade_index in trade_indexes:
+                if is_stopped.is_set() or (trade_index >= trade_count and not pending_faults):
+                    return
+                random = Random(first_seed + trade_index)
+                order_id, status = run_trade(self.market, buyer, self.provider, random)
                 self.expected_statuses[order_id] = status
 
         def inject_due_faults() -> bool:
             """Return whether the trades have ended. Raises the exception of a failed trade."""
             percentage = 100 * len(self.expected_statuses) / trade_count
             if pending_faults and pending_faults[0][0] <= percentage:
-                _, inject_fault = pending_faults.pop(0)
+                _, inject_fault = pending_faults[0]
                 self.print_progress(inject_fault())
+                del pending_faults[0]
             results = [future.result() for future in futures if future.done()]
-            return len(results) == len(futures) and not pending_faults
+            return len(results) == len(futures)
 
         with ThreadPoolExecutor(len(self.market.buyers)) as executor:
             futures = [executor.submit(run_buyer, buyer) for buyer in self.market.buyers]
@@ -113,10 +122,10 @@ class FaultRun:
         self.wait_for_jobs()
         for notification_id in self.list_missed_pushes() - missed_ids:
             yield f"notification {notification_id} was not pushed after the faults had ended"
-        for worker, previous_count, count in zip(
+        for worker, previous_task_count, task_count in zip(
             self.deployment.workers, task_counts, self.count_finished_tasks(), strict=True
         ):
-            if count == previous_count:
+            if task_count == previous_task_count:
                 yield f"{worker.name} ran no task after the faults had ended"
 
     def find_violations(self, trade_count: int) -> list[str]:
@@ -129,8 +138,11 @@ class FaultRun:
             *violations,
             *checks.check_orders(self.expected_statuses),
             *checks.check_money(),
+            *checks.check_stock(INITIAL_STOCK),
             *checks.check_labels(self.provider.store),
-            *checks.check_notifications(self.deployment.mail_directory),
+            *checks.check_order_notifications(),
+            *checks.check_pushes(),
+            *checks.check_mail(self.deployment.mail_directory),
         ]
 
     def print_summary(self) -> None:
