@@ -7,13 +7,14 @@ from sqlalchemy import select
 
 from raftan.clock import get_current_time
 from raftan.database import get_one_or_404, session, with_row_lock
-from raftan.errors import ApiError, ErrorType
+from raftan.errors import NOT_FOUND, ApiError, ErrorType
 from raftan.i18n import LocalizedText
-from raftan.models.members import Member, MemberRole, Pharmacy
+from raftan.models.members import Member, MemberRole
 from raftan.models.notifications import NotificationTarget, NotificationTopic
 from raftan.models.orders import Order
 from raftan.models.support import SupportMessage, SupportThread, ThreadStatus
 from raftan.notifications.outbox import NotificationType, notify_member
+from raftan.orders.permissions import build_party_condition
 from raftan.pagination import Page, paginate
 from raftan.support.threads import get_thread, is_staff, lock_thread, publish_thread_change
 
@@ -91,12 +92,10 @@ def find_sent_message(sender: Member, body: str, idempotency_key: str) -> Suppor
 
 
 def get_own_order(member: Member, order_id: UUID) -> Order:
-    is_own_pharmacy = Pharmacy.member_id == member.id
+    if member.pharmacy is None:
+        raise ApiError(NOT_FOUND)
     return get_one_or_404(
-        select(Order).where(
-            Order.id == order_id,
-            Order.buyer.has(is_own_pharmacy) | Order.seller.has(is_own_pharmacy),
-        )
+        select(Order).where(Order.id == order_id, build_party_condition(member.pharmacy))
     )
 
 

@@ -37,6 +37,18 @@ def test_another_members_order_cannot_be_attached(client):
     assert (response.status_code, list_rows(SupportThread)) == (404, [])
 
 
+def test_seller_cannot_attach_an_unpaid_order(create_client):
+    order = create_order_with_status(OrderStatus.AWAITING_PAYMENT)
+
+    assert post_thread(create_client(order.seller.member), order_id=order.id).status_code == 404
+
+
+def test_member_without_a_pharmacy_cannot_attach_an_order(create_client):
+    order = create_order_with_status(OrderStatus.PAID)
+
+    assert post_thread(create_client(MemberFactory()), order_id=order.id).status_code == 404
+
+
 def test_concurrent_retries_start_one_thread(client, create_client):
     clients = [create_client(client.auth_session.member) for _ in range(3)]
 
