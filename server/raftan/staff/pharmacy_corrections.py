@@ -3,12 +3,14 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import select, update
+
 from raftan.database import session
 from raftan.members.applications import apply_pharmacy_details
 from raftan.models.members import Member, Pharmacy
 from raftan.models.offers import Offer
 from raftan.models.staff import StaffAction
-from raftan.offers.stock import lock_matching_offers
+from raftan.offers.editing import is_listed_by
 from raftan.realtime import get_member_room, publish_change
 from raftan.staff.decisions import compute_changes, record_decision
 from raftan.staff.members import compute_pharmacy_version, lock_verified_pharmacy
@@ -39,5 +41,14 @@ def correct_pharmacy(
 
 def update_seller_city(pharmacy: Pharmacy) -> None:
     """The caller holds the member's row lock, which blocks new offers, and commits."""
-    for offer in lock_matching_offers(Offer.seller_pharmacy_id == pharmacy.id):
-        offer.seller_city = pharmacy.city
+    # A seller can have tens of thousands of offers, so none is loaded. The locks keep the id order.
+    offer_ids = (
+        select(Offer.id)
+        .where(is_listed_by(pharmacy))
+        .order_by(Offer.id)
+        .with_for_update(key_share=True)
+    )
+    session.execute(
+        update(Offer).where(Offer.id.in_(offer_ids)).values(seller_city=pharmacy.city),
+        execution_options={"synchronize_session": False},
+    )

@@ -8,7 +8,7 @@ from raftan.models.members import MemberStatus
 from raftan.models.offers import Offer, OfferStatus
 from raftan.models.staff import StaffDecision
 from raftan.offers import editing
-from tests.support.database import list_rows, reload_row, run_concurrently
+from tests.support.database import list_rows, record_queries, reload_row, run_concurrently
 from tests.support.listings import build_new_product, build_tiers, get_date_in
 from tests.support.staff import create_applicant, list_items, race_requests
 
@@ -147,6 +147,16 @@ def test_only_the_pharmacys_offers_get_the_new_city(staff_client, pharmacy):
     correct_pharmacy(staff_client, pharmacy, **NEW_ADDRESS)
 
     assert [reload_row(offer).seller_city for offer in offers] == ["Ankara", "Ankara", "İzmir"]
+
+
+def test_move_does_not_load_the_offers(staff_client, pharmacy):
+    OfferFactory(seller=pharmacy)
+    send_correction = prepare_correction(staff_client, pharmacy, **NEW_ADDRESS)
+
+    with record_queries() as statements:
+        send_correction()
+
+    assert [statement.split()[0] for statement in statements if "offers" in statement] == ["UPDATE"]
 
 
 def test_offer_created_during_a_correction_gets_the_new_city(
