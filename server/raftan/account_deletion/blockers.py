@@ -24,7 +24,7 @@ def count_deletion_blockers(member: Member) -> DeletionBlockers:
     pharmacy_id = member.pharmacy.id
     counts = [
         select(func.count()).where(
-            (Order.buyer_pharmacy_id == pharmacy_id) | (Order.seller_pharmacy_id == pharmacy_id),
+            Order.has_party(pharmacy_id),
             Order.status.in_((OrderStatus.AWAITING_PAYMENT, *HELD_STATUSES)),
         ),
         select(func.count()).where(

@@ -93,8 +93,7 @@ def erase_pharmacy(pharmacy: Pharmacy) -> None:
     erase_decision_values(pharmacy)
     erase_decision_reasons(pharmacy)
     delete_owned_rows(PHARMACY_OWNER_COLUMNS, pharmacy.id)
-    is_party = (Order.buyer_pharmacy_id == pharmacy.id) | (Order.seller_pharmacy_id == pharmacy.id)
-    if not session.scalar(select(select(Order).where(is_party).exists())):
+    if not session.scalar(select(exists().where(Order.has_party(pharmacy.id)))):
         pharmacy.name, pharmacy.tax_no = ERASED_NAME, ""
     pharmacy.license_no = pharmacy.address = pharmacy.phone = pharmacy.iban = ""
     pharmacy.license_doc_path = pharmacy.verified_at = None
@@ -117,7 +116,7 @@ def erase_order_details(pharmacy: Pharmacy) -> None:
         update(Dispute).where(Dispute.order.has(is_purchase)).values(note=""),
         update(Dispute).where(Dispute.order.has(is_sale)).values(seller_answer=None),
         update(Dispute)
-        .where(Dispute.order.has(is_purchase | is_sale))
+        .where(Dispute.order.has(Order.has_party(pharmacy.id)))
         .values(resolution_note=None),
     ]
     for statement in statements:

@@ -6,13 +6,10 @@ import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 
-from charset_normalizer import from_bytes
-
 from raftan.catalog.gtin import normalize_gtin
 from raftan.catalog.products import MAX_PRODUCT_NAME_LENGTH
+from raftan.delimited_text import DELIMITERS, decode_text, normalize_header
 
-DELIMITERS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "cp1254"]
 BARCODE_HEADERS = {"gtin", "barcode", "barkod", "barkodno", "ean"}
 NAME_HEADERS = {"name", "productname", "ad", "urunadi", "ilacadi"}
 
@@ -38,7 +35,7 @@ class BarcodeList:
 
 def parse_barcode_list(content: bytes) -> BarcodeList:
     """Return the barcodes below the header row. A product without a name is named by its GTIN."""
-    text = str(from_bytes(content, cp_isolation=ENCODINGS).best() or "")
+    text = decode_text(content)
     header = find_header(text)
     barcode_list = BarcodeList()
     for line_number, cells in read_rows(text, header.delimiter):
@@ -81,12 +78,6 @@ def read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
             yield reader.line_num, cells
     except csv.Error as error:
         raise BarcodeListError(f"line {reader.line_num}: {error}") from error
-
-
-def normalize_header(name: str) -> str:
-    """Keep the letters alone, without case or diacritics: "İlaç Adı" becomes "ilacadi"."""
-    letters = unicodedata.normalize("NFD", name).lower().replace("ı", "i")
-    return "".join(filter(str.isalpha, letters))
 
 
 def find_column(names: list[str], accepted_names: set[str]) -> int | None:

@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, Column, ForeignKey, Index, Table, Unique
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.models.base import Base, CreatedAt, UuidModel
-from raftan.models.orders import Order, OrderLine
+from raftan.models.orders import Order
 from raftan.models.uploads import Upload
 
 
@@ -79,5 +79,3 @@ class DisputeLine(UuidModel):
     dispute_id: Mapped[UUID] = mapped_column(ForeignKey("disputes.id"))
     order_line_id: Mapped[UUID] = mapped_column(ForeignKey("order_lines.id"))
     qty: Mapped[int]
-
-    order_line: Mapped[OrderLine] = relationship()

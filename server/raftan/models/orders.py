@@ -4,7 +4,15 @@ from enum import StrEnum
 from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Numeric
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    Identity,
+    Index,
+    Numeric,
+    SQLColumnExpression,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from raftan.models.base import CreatedAt, Kurus, UuidModel
@@ -103,6 +111,11 @@ class Order(UuidModel):
     rating: Mapped["Rating | None"] = relationship(back_populates="order")
     refund: Mapped["Refund | None"] = relationship(viewonly=True)
     payout: Mapped["Payout | None"] = relationship(viewonly=True)
+
+    @classmethod
+    def has_party(cls, pharmacy_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+        """Also matches the unpaid sales that `orders.permissions` hides from their seller."""
+        return (cls.buyer_pharmacy_id == pharmacy_id) | (cls.seller_pharmacy_id == pharmacy_id)
 
     @property
     def total_kurus(self) -> int:

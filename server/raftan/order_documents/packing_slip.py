@@ -9,14 +9,15 @@ from sqlalchemy.orm import selectinload
 
 from raftan.clock import get_istanbul_date
 from raftan.database import get_one_or_404
+from raftan.downloads import GeneratedFile
 from raftan.errors import ApiError
 from raftan.i18n import Language, LocalizedText
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order, OrderStatus
 from raftan.money import format_kurus
 from raftan.order_documents import labels, pdf_layout
-from raftan.order_documents.pdf_layout import Column, PdfFile, create_paragraph, format_count
-from raftan.orders.announcements import format_order_number
+from raftan.order_documents.pdf_layout import Column, create_paragraph, format_count
+from raftan.order_numbers import format_order_number
 from raftan.orders.permissions import OrderSide, build_side_condition
 from raftan.orders.transitions import ACTION_NOT_ALLOWED
 
@@ -33,7 +34,7 @@ COLUMNS = (
 )
 
 
-def create_packing_slip(seller: Pharmacy, order_id: UUID, language: Language) -> PdfFile:
+def create_packing_slip(seller: Pharmacy, order_id: UUID, language: Language) -> GeneratedFile:
     order = get_one_or_404(
         select(Order)
         .where(Order.id == order_id, build_side_condition(seller, OrderSide.SELLING))
@@ -49,7 +50,7 @@ def create_packing_slip(seller: Pharmacy, order_id: UUID, language: Language) ->
     content = pdf_layout.render_pdf(
         labels.SLIP_TITLE.format(language), subtitle, create_content(order, language), language
     )
-    return PdfFile(labels.SLIP_FILE_NAME.format(language, number=order.number), content)
+    return GeneratedFile(labels.SLIP_FILE_NAME.format(language, number=order.number), content)
 
 
 def create_content(order: Order, language: Language) -> list[Flowable]:

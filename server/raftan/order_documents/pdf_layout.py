@@ -64,12 +64,6 @@ Cell = str | list[Flowable]
 
 
 @dataclass(frozen=True)
-class PdfFile:
-    name: str
-    content: BytesIO
-
-
-@dataclass(frozen=True)
 class Column:
     label: LocalizedText
     # The column without a width takes the remaining space.
@@ -121,7 +115,8 @@ def create_checklist(
     ]
     checkbox = Checkbox()
     body = [[checkbox, *map(create_cell, row, columns)] for row in rows]
-    free_width = CONTENT_WIDTH - CHECKBOX_COLUMN_WIDTH - sum(c.width or 0 for c in columns)
+    fixed_width = sum(column.width or 0 for column in columns)
+    free_width = CONTENT_WIDTH - CHECKBOX_COLUMN_WIDTH - fixed_width
     return LongTable(
         [["", *header], *body],
         colWidths=[CHECKBOX_COLUMN_WIDTH, *(column.width or free_width for column in columns)],
@@ -181,7 +176,7 @@ def create_totals_panel(totals: dict[LocalizedText, str], language: Language) ->
     )
 
 
-def render_pdf(title: str, subtitle: str, content: list[Flowable], language: Language) -> BytesIO:
+def render_pdf(title: str, subtitle: str, content: list[Flowable], language: Language) -> bytes:
     """Lay out `content` on A4 pages, each with the title, the subtitle and its number."""
 
     def draw_page_frame(canvas: Canvas, document: BaseDocTemplate) -> None:
@@ -212,5 +207,4 @@ def render_pdf(title: str, subtitle: str, content: list[Flowable], language: Lan
         lang=language.value,
         initialFontName=REGULAR_FONT,
     ).build(content)
-    output.seek(0)
-    return output
+    return output.getvalue()

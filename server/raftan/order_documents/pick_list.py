@@ -12,13 +12,14 @@ from sqlalchemy.orm import selectinload
 from raftan.app_context import get_settings
 from raftan.clock import ISTANBUL, get_current_time, get_istanbul_date
 from raftan.database import session
+from raftan.downloads import GeneratedFile
 from raftan.errors import ApiError, ErrorType
 from raftan.i18n import Language, LocalizedText
 from raftan.models.members import Pharmacy
 from raftan.models.orders import Order, OrderLine, OrderStatus
 from raftan.order_documents import labels, pdf_layout
-from raftan.order_documents.pdf_layout import Cell, Column, PdfFile, create_paragraph, format_count
-from raftan.orders.announcements import format_order_number
+from raftan.order_documents.pdf_layout import Cell, Column, create_paragraph, format_count
+from raftan.order_numbers import format_order_number
 
 # Keeps a table row shorter than a page.
 MAX_ORDERS_PER_ROW = 20
@@ -46,7 +47,7 @@ NOTHING_TO_PICK = ErrorType(
 )
 
 
-def create_pick_list(seller: Pharmacy, language: Language) -> PdfFile:
+def create_pick_list(seller: Pharmacy, language: Language) -> GeneratedFile:
     orders, omitted_count = load_oldest_paid_orders(seller)
     if not orders:
         raise ApiError(NOTHING_TO_PICK)
@@ -68,7 +69,7 @@ def create_pick_list(seller: Pharmacy, language: Language) -> PdfFile:
     now = get_current_time().astimezone(ISTANBUL)
     title = labels.PICK_LIST_TITLE.format(language)
     subtitle = f"{pdf_layout.format_day(now)} {now:%H:%M}"
-    return PdfFile(
+    return GeneratedFile(
         labels.PICK_LIST_FILE_NAME.format(language, date=now.date()),
         pdf_layout.render_pdf(title, subtitle, content, language),
     )

@@ -1,19 +1,19 @@
 from uuid import UUID
 
-from flask import Response, send_file
+from flask import Response
 from flask_smorest import Blueprint
 
 from raftan.app_context import get_settings
 from raftan.auth.access import (
-    get_current_member,
     get_current_pharmacy,
+    get_member_key,
     require_approved_or_suspended,
 )
+from raftan.downloads import send_generated_file
 from raftan.extensions import limiter
 from raftan.i18n import get_request_language
 from raftan.order_documents import invoices
 from raftan.order_documents.packing_slip import create_packing_slip
-from raftan.order_documents.pdf_layout import PdfFile
 from raftan.order_documents.pick_list import create_pick_list
 from raftan.order_documents.schemas import InvoiceRequestSchema, OrderDocumentsSchema
 from raftan.schema_fields import FILE_SCHEMA
@@ -22,15 +22,8 @@ from raftan.uploads.content import PDF
 blueprint = Blueprint("order_documents", __name__)
 
 limit_renders_per_member = limiter.limit(
-    lambda: get_settings().pdf_rate_limit_per_member,
-    key_func=lambda: str(get_current_member().id),
+    lambda: get_settings().pdf_rate_limit_per_member, key_func=get_member_key
 )
-
-
-def send_pdf(file: PdfFile) -> Response:
-    response = send_file(file.content, PDF, as_attachment=True, download_name=file.name)
-    response.headers["Cache-Control"] = "private, no-store"
-    return response
 
 
 @blueprint.get("/orders/<uuid:order_id>/documents")
@@ -57,7 +50,8 @@ def attach_invoice(order_id: UUID, upload_id: UUID) -> invoices.OrderDocuments:
 @blueprint.response(200, FILE_SCHEMA, content_type=PDF)
 def download_packing_slip(order_id: UUID) -> Response:
     """Return the packing slip of a paid or shipped sale."""
-    return send_pdf(create_packing_slip(get_current_pharmacy(), order_id, get_request_language()))
+    file = create_packing_slip(get_current_pharmacy(), order_id, get_request_language())
+    return send_generated_file(file, PDF)
 
 
 @blueprint.get("/orders/pick-list")
@@ -66,4 +60,5 @@ def download_packing_slip(order_id: UUID) -> Response:
 @blueprint.response(200, FILE_SCHEMA, content_type=PDF)
 def download_pick_list() -> Response:
     """Return one pick list for the sales that await shipment."""
-    return send_pdf(create_pick_list(get_current_pharmacy(), get_request_language()))
+    file = create_pick_list(get_current_pharmacy(), get_request_language())
+    return send_generated_file(file, PDF)

@@ -16,11 +16,11 @@ from raftan.orders.permissions import OrderAction, lock_order_for_action
 from raftan.orders.settlement import update_deductions
 from raftan.orders.transitions import lock_order, transition_order
 from raftan.uploads.attachments import attach_uploads
+from raftan.uploads.content import JPEG
 
 # A unit count per order line id.
 Quantities = Mapping[UUID, int]
 
-PHOTO_CONTENT_TYPES = ("image/jpeg", "image/png")
 
 INVALID_QUANTITIES = ErrorType(
     422,
@@ -52,9 +52,7 @@ def report_problem(
     order = lock_order_for_action(buyer, order_id, OrderAction.DISPUTE)
     quantities = quantities or {}
     validate_quantities(order, quantities)
-    photos = attach_uploads(
-        buyer.member, photo_ids, content_types=PHOTO_CONTENT_TYPES, order_id=order.id
-    )
+    photos = attach_uploads(buyer.member, photo_ids, content_types=[JPEG], order_id=order.id)
     lines = [DisputeLine(order_line_id=line_id, qty=qty) for line_id, qty in quantities.items()]
     dispute = Dispute(reason=reason, note=note, photos=photos, lines=lines)
     open_dispute(order, dispute, OrderActor.BUYER)

@@ -61,9 +61,7 @@ REFUND_NOTIFICATIONS = {
 
 
 def get_recipient(transfer: Refund | Payout) -> Pharmacy:
-    if isinstance(transfer, Payout):
-        return transfer.pharmacy
-    return session.get_one(Pharmacy, transfer.checkout.buyer_pharmacy_id)
+    return transfer.pharmacy if isinstance(transfer, Payout) else transfer.checkout.buyer
 
 
 def publish_transfer_change(transfer: Refund | Payout) -> None:

@@ -49,17 +49,18 @@ def list_violations(provider_since: datetime = EARLIEST_TIME) -> list[Violation]
 
 def check_checkout_balances() -> Iterator[Violation]:
     """Every charged kuruş is held, refunded, or split between seller, platform and tax office."""
-    none, deductions = literal(0), Order.commission_kurus + Order.withholding_kurus
+    zero = literal(0)
+    deductions = Order.commission_kurus + Order.withholding_kurus
     movements = union_all(
-        select(PaymentAttempt.checkout_id, PaymentAttempt.charged_kurus, none.label("accounted")),
-        select(Order.checkout_id, none, Order.goods_total_kurus + Order.shipping_kurus).where(
+        select(PaymentAttempt.checkout_id, PaymentAttempt.charged_kurus, zero.label("accounted")),
+        select(Order.checkout_id, zero, Order.goods_total_kurus + Order.shipping_kurus).where(
             Order.status.in_(HELD_STATUSES)
         ),
-        select(Order.checkout_id, none, deductions + Order.shipping_kurus).where(
+        select(Order.checkout_id, zero, deductions + Order.shipping_kurus).where(
             Order.status == OrderStatus.CONFIRMED
         ),
-        select(Order.checkout_id, none, Payout.amount_kurus).join_from(Payout, Order),
-        select(Refund.checkout_id, none, Refund.amount_kurus),
+        select(Order.checkout_id, zero, Payout.amount_kurus).join_from(Payout, Order),
+        select(Refund.checkout_id, zero, Refund.amount_kurus),
     ).subquery()
     charged, accounted = sum_kurus(movements.c.charged_kurus), sum_kurus(movements.c.accounted)
     for checkout_id, charged_kurus, accounted_kurus in session.execute(

@@ -65,7 +65,7 @@ def get_cheapest_lot(supply: Supply, demand_qty: int) -> tuple[int, int]:
 def list_undominated_bands(demand: Demand) -> Iterator[Candidate]:
     """An offer with the whole quantity shares the product only with cheaper, smaller offers.
 
-    Prices do not rise with the quantity, so it can take over the units of any dearer offer.
+    Prices do not rise with the quantity, so it can take over the units of any costlier offer.
     """
     small_offers = PriceCurve(
         [

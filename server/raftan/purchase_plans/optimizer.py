@@ -35,7 +35,7 @@ class Solution:
 def optimize_purchases(
     demands: Sequence[Demand], fees: ShippingFees, time_limit_seconds: float
 ) -> Solution:
-    """Return the best allocation found in time, which is never dearer than item by item."""
+    """Return the best allocation found in time, which never costs more than item by item."""
     if not demands:
         return Solution({}, 0, 0, is_lowest=True)
     deadline = monotonic() + time_limit_seconds

@@ -15,7 +15,7 @@ from raftan.database import get_one_or_404, session
 from raftan.errors import NOT_FOUND, ApiError
 from raftan.models.catalog import Product, ProductReviewStatus
 from raftan.models.members import Pharmacy
-from raftan.models.orders import Order, OrderLine, OrderStatus
+from raftan.models.orders import REVERTED_STATUSES, Order, OrderLine
 from raftan.models.shopping_lists import ShoppingList, ShoppingListLine
 from raftan.offers.listing_terms import MAX_QTY
 from raftan.purchase_plans import errors
@@ -56,7 +56,7 @@ def list_open_lines(buyer: Pharmacy) -> list[OpenLine]:
         .join(Order, Order.id == OrderLine.order_id)
         .join(ShoppingListLine, is_own_line & (ShoppingListLine.product_id == OrderLine.product_id))
         .where(Order.buyer_pharmacy_id == buyer.id, Order.paid_at > ShoppingListLine.qty_set_at)
-        .where(Order.status.not_in([OrderStatus.CANCELLED, OrderStatus.REFUNDED]))
+        .where(Order.status.not_in(REVERTED_STATUSES))
         .group_by(OrderLine.product_id)
         .subquery()
     )

@@ -7,7 +7,7 @@ from raftan.auth.access import get_current_member, require_staff
 from raftan.models.members import Member
 from raftan.models.staff import StaffDecision
 from raftan.pagination import Page, PageQuerySchema
-from raftan.staff import decisions, members, pharmacy_corrections, suspension
+from raftan.staff import decisions, members, pharmacy_corrections, phone_verification, suspension
 from raftan.staff.member_schemas import (
     MemberDetailSchema,
     PharmacyCorrectionSchema,
@@ -61,7 +61,7 @@ def correct_pharmacy(member_id: UUID, version: str, reason: str, **details: Any)
 @blueprint.response(204)
 def set_phone_verified(member_id: UUID, phone: str, is_verified: bool) -> None:
     """Record whether staff reached the pharmacy at `phone`."""
-    members.set_phone_verified(get_current_member(), member_id, phone, is_verified)
+    phone_verification.set_phone_verified(get_current_member(), member_id, phone, is_verified)
 
 
 @blueprint.post("/staff/members/<uuid:member_id>/suspend")

@@ -1,4 +1,4 @@
-"""Look-up of members, and verification of their phone numbers."""
+"""Finds a member, and locks one for a decision."""
 
 from dataclasses import dataclass
 from uuid import UUID
@@ -7,19 +7,17 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import contains_eager
 
 from raftan.database import get_one_or_404, session, with_row_lock
-from raftan.errors import ALREADY_DECIDED, ApiError, ErrorType
+from raftan.errors import ApiError, ErrorType
 from raftan.i18n import LocalizedText
 from raftan.models.members import Member, MemberRole, Pharmacy
 from raftan.models.offers import Offer, OfferStatus
 from raftan.models.orders import Order, OrderStatus
-from raftan.models.staff import StaffAction
 from raftan.models.transfers import Payout, TransferStatus
 from raftan.pagination import Page, paginate
-from raftan.realtime import get_member_room, publish_change
-from raftan.staff.decisions import record_decision
+from raftan.payments.sums import sum_kurus
 from raftan.staff.member_search import match_member
 from raftan.staff.pharmacy_records import PharmacyRecord, load_pharmacy_records
-from raftan.staff.versions import compute_version, verify_version
+from raftan.staff.versions import compute_version
 
 # True from the payment until the carrier scans the label.
 IS_UNSHIPPED = Order.auto_cancel_at.is_not(None)
@@ -84,31 +82,16 @@ def get_member_activity(pharmacy_id: UUID) -> MemberActivity:
     def select_count(*conditions: ColumnElement[bool]) -> Select[int]:
         return select(func.count()).where(*conditions)
 
-    is_seller = Order.seller_pharmacy_id == pharmacy_id
-    is_party = is_seller | (Order.buyer_pharmacy_id == pharmacy_id)
     statements = [
         select_count(Offer.seller_pharmacy_id == pharmacy_id, Offer.status == OfferStatus.ACTIVE),
-        select_count(is_party, Order.status == OrderStatus.AWAITING_PAYMENT),
-        select_count(is_seller, IS_UNSHIPPED),
-        select(func.coalesce(func.sum(Payout.amount_kurus), 0)).where(
+        select_count(Order.has_party(pharmacy_id), Order.status == OrderStatus.AWAITING_PAYMENT),
+        select_count(Order.seller_pharmacy_id == pharmacy_id, IS_UNSHIPPED),
+        select(sum_kurus(Payout.amount_kurus)).where(
             Payout.pharmacy_id == pharmacy_id, Payout.status != TransferStatus.SENT
         ),
     ]
     row = session.execute(select(*(statement.scalar_subquery() for statement in statements))).one()
-    return MemberActivity(*map(int, row))
-
-
-def set_phone_verified(staff: Member, member_id: UUID, phone: str, is_verified: bool) -> None:
-    """`phone` is the number that the agent called; a resubmission may have replaced it."""
-    pharmacy = lock_member_pharmacy(member_id)
-    verify_version(pharmacy.phone, phone)
-    if pharmacy.phone_verified == is_verified:
-        raise ApiError(ALREADY_DECIDED)
-    pharmacy.phone_verified = is_verified
-    action = StaffAction.VERIFY_PHONE if is_verified else StaffAction.UNVERIFY_PHONE
-    record_decision(staff, action, pharmacy.id, member_id)
-    publish_change(get_member_room(member_id), "me")
-    session.commit()
+    return MemberActivity(*row)
 
 
 def lock_member_pharmacy(member_id: UUID) -> Pharmacy:

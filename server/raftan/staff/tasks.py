@@ -27,7 +27,7 @@ def cancel_orders_of_suspended_members() -> None:
         select(Order.id)
         .where(
             Order.status == OrderStatus.AWAITING_PAYMENT,
-            (Order.buyer_pharmacy_id == Pharmacy.id) | (Order.seller_pharmacy_id == Pharmacy.id),
+            Order.has_party(Pharmacy.id),
         )
         .exists()
     )

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from raftan.catalog.barcode_list import normalize_header
+from raftan.delimited_text import normalize_header
 from raftan.stock_imports.values import is_gtin
 
 MAX_TITLE_ROW_COUNT = 100

@@ -8,7 +8,7 @@ from functools import lru_cache
 
 from babel.dates import get_month_names
 
-from raftan.catalog.barcode_list import normalize_header
+from raftan.delimited_text import normalize_header
 from raftan.i18n import Language
 
 MONTH_NUMBERS = {

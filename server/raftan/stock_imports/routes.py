@@ -1,11 +1,12 @@
 from typing import Any
 
-from flask import Response, send_file
+from flask import Response
 from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 
 from raftan.app_context import get_settings
 from raftan.auth.access import get_current_pharmacy, get_member_key, require_approved
+from raftan.downloads import XLSX_CONTENT_TYPE, send_generated_file
 from raftan.extensions import limiter
 from raftan.i18n import get_request_language
 from raftan.schema_fields import FILE_SCHEMA
@@ -56,13 +57,7 @@ def publish_rows(**fields: Any) -> publishing.ImportResult:
 
 @blueprint.get("/stock-imports/template")
 @require_approved
-@blueprint.response(200, FILE_SCHEMA, content_type=template.XLSX_CONTENT_TYPE)
+@blueprint.response(200, FILE_SCHEMA, content_type=XLSX_CONTENT_TYPE)
 def download_template() -> Response:
     """Return an empty stock table, as XLSX."""
-    language = get_request_language()
-    return send_file(
-        template.create_template(language),
-        template.XLSX_CONTENT_TYPE,
-        as_attachment=True,
-        download_name=template.FILE_NAME.format(language),
-    )
+    return send_generated_file(template.create_template(get_request_language()), XLSX_CONTENT_TYPE)

@@ -9,9 +9,7 @@ from dataclasses import dataclass, field
 from decimal import ROUND_HALF_UP, Decimal
 from itertools import islice, zip_longest
 
-from charset_normalizer import from_bytes
-
-from raftan.catalog.barcode_list import DELIMITERS, ENCODINGS, normalize_header
+from raftan.delimited_text import DELIMITERS, decode_text, normalize_header
 from raftan.errors import TOO_LARGE, ApiError
 from raftan.stock_imports import errors
 from raftan.stock_imports.columns import (
@@ -79,7 +77,7 @@ def read_stock_table(
 
 
 def read_text_table(content: bytes, mapping: Mapping | None) -> StockTable:
-    text = str(from_bytes(content, cp_isolation=ENCODINGS).best() or "")
+    text = decode_text(content)
     lines = io.StringIO(text[:MAX_HEADER_SAMPLE_LENGTH], newline="").readlines()
     headers = {
         delimiter: header

@@ -5,9 +5,9 @@ from io import BytesIO
 from openpyxl import Workbook
 from openpyxl.styles import Font
 
+from raftan.downloads import GeneratedFile
 from raftan.i18n import Language, LocalizedText
 
-XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 FILE_NAME = LocalizedText(tr="raftan-stok-sablonu.xlsx", en="raftan-stock-template.xlsx")
 SHEET_TITLE = LocalizedText(tr="Stok", en="Stock")
 TEXT_FORMAT = "@"
@@ -22,7 +22,7 @@ COLUMNS = (
 )
 
 
-def create_template(language: Language) -> BytesIO:
+def create_template(language: Language) -> GeneratedFile:
     workbook = Workbook()
     sheet = workbook.active
     sheet.title = SHEET_TITLE.format(language)
@@ -34,5 +34,4 @@ def create_template(language: Language) -> BytesIO:
         column.width, column.number_format = width, number_format
     content = BytesIO()
     workbook.save(content)
-    content.seek(0)
-    return content
+    return GeneratedFile(FILE_NAME.format(language), content.getvalue())

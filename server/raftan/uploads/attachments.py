@@ -69,6 +69,6 @@ def get_readable_upload(member: Member, upload_id: UUID) -> Upload:
     if pharmacy := member.pharmacy:
         is_readable |= exists().where(
             Order.id == Upload.order_id,
-            (Order.buyer_pharmacy_id == pharmacy.id) | (Order.seller_pharmacy_id == pharmacy.id),
+            Order.has_party(pharmacy.id),
         )
     return get_one_or_404(statement.where(is_readable))

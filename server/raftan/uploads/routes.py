@@ -46,12 +46,9 @@ def create_upload(file: FileStorage) -> Upload:
 def download_upload(upload_id: UUID) -> Response:
     """Return the file to its owner, to staff, or to a party of the order that it is attached to."""
     upload = get_readable_upload(get_current_member(), upload_id)
-    response = send_file(
+    return send_file(
         get_file_path(upload.path),
         upload.content_type,
         as_attachment=True,
         download_name=upload.file_name,
     )
-    response.headers["Cache-Control"] = "private, no-store"
-    response.headers["X-Content-Type-Options"] = "nosniff"
-    return response

@@ -1,16 +1,17 @@
 from datetime import date
 
-from flask import Response, send_file
+from flask import Response
 from flask_smorest import Blueprint
 
 from raftan.auth.access import get_current_pharmacy, require_approved_or_suspended
+from raftan.downloads import XLSX_CONTENT_TYPE, send_generated_file
 from raftan.i18n import get_request_language
 from raftan.models.transfers import Payout
 from raftan.pagination import Page, PageQuerySchema
 from raftan.schema_fields import FILE_SCHEMA
 from raftan.wallet import balances, statements
 from raftan.wallet.schemas import StatementSchema, WalletPayoutPageSchema, WalletSchema
-from raftan.wallet.workbook import XLSX_CONTENT_TYPE, create_workbook
+from raftan.wallet.workbook import create_workbook
 
 STATEMENT_PATH = "/wallet/statements/<int(min=2000,max=2999):year>/<int(min=1,max=12):month>"
 
@@ -48,4 +49,4 @@ def get_statement(year: int, month: int) -> statements.Statement:
 def download_statement(year: int, month: int) -> Response:
     """Return the statement with every order and line, as XLSX."""
     file = create_workbook(get_current_pharmacy(), date(year, month, 1), get_request_language())
-    return send_file(file.content, XLSX_CONTENT_TYPE, as_attachment=True, download_name=file.name)
+    return send_generated_file(file, XLSX_CONTENT_TYPE)

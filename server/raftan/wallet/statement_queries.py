@@ -5,16 +5,16 @@ of its payout, a purchase to that of its payment, and a refund to that in which 
 """
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, case, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, func, select
 
+from raftan.clock import add_months, get_start_of_day
 from raftan.models.checkout import Checkout
 from raftan.models.orders import Order, OrderLine, OrderStatus
 from raftan.models.transfers import Payout, Refund
-from raftan.wallet.months import is_in_month
 
 Query = Select[*tuple[Any, ...]]
 
@@ -25,6 +25,11 @@ class StatementSection:
     entries: Query
     # A row per order line with units in this section.
     lines: Query
+
+
+def is_in_month(column: SQLColumnExpression[datetime | None], month: date) -> ColumnElement[bool]:
+    """`month` is the first day of an Istanbul calendar month."""
+    return and_(column >= get_start_of_day(month), column < get_start_of_day(add_months(month, 1)))
 
 
 def select_lines(entries: Query, qty: SQLColumnExpression[int]) -> Query:

@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from io import BytesIO
@@ -17,13 +16,12 @@ from sqlalchemy import select
 
 from raftan.clock import get_istanbul_date
 from raftan.database import session
+from raftan.downloads import GeneratedFile
 from raftan.i18n import Language
 from raftan.models.members import Pharmacy
 from raftan.wallet import workbook_labels as labels
 from raftan.wallet.statement_queries import Query, select_purchases, select_refunds, select_sales
 from raftan.wallet.statements import SectionTotals, get_statement
-
-XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 SECTION_QUERIES = {"sales": select_sales, "purchases": select_purchases, "refunds": select_refunds}
 VAT_COLUMNS = ["vat_percent", "net_kurus", "vat_kurus", "gross_kurus"]
@@ -32,12 +30,6 @@ DEFAULT_COLUMN_WIDTH = 17
 BOLD = Font(bold=True)
 # The characters that XML 1.0 cannot hold.
 NON_XML_CHARACTER = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
-
-
-@dataclass(frozen=True)
-class StatementFile:
-    name: str
-    content: BytesIO
 
 
 class SheetWriter:
@@ -72,7 +64,7 @@ class SheetWriter:
         self.sheet.append(cells)
 
 
-def create_workbook(pharmacy: Pharmacy, month: date, language: Language) -> StatementFile:
+def create_workbook(pharmacy: Pharmacy, month: date, language: Language) -> GeneratedFile:
     statement = get_statement(pharmacy, month)
     workbook = Workbook(write_only=True)
     summary = SheetWriter(workbook, labels.SUMMARY_SHEET.format(language), VAT_COLUMNS)
@@ -95,8 +87,9 @@ def create_workbook(pharmacy: Pharmacy, month: date, language: Language) -> Stat
 
     content = BytesIO()
     workbook.save(content)
-    content.seek(0)
-    return StatementFile(labels.FILE_NAME.format(language, month=f"{month:%Y-%m}"), content)
+    return GeneratedFile(
+        labels.FILE_NAME.format(language, month=f"{month:%Y-%m}"), content.getvalue()
+    )
 
 
 def append_totals(

@@ -10,7 +10,7 @@ def payment_gateway(gateways):
 
 @pytest.fixture
 def payment_sandbox(gateways):
-    """Plays the cardholder and the provider: charge_card, decline_card and build_callback."""
+    """Simulates the cardholder and the provider: charge_card, decline_card and build_callback."""
     return gateways.payment
 
 
@@ -21,5 +21,5 @@ def carrier_gateway(gateways):
 
 @pytest.fixture
 def carrier_sandbox(gateways):
-    """Plays the courier: set_status."""
+    """Simulates the courier: set_status."""
     return gateways.carrier

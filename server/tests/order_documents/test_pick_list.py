@@ -3,7 +3,7 @@ import re
 from dev.factories import OfferFactory
 from dev.order_factories import create_order_with_status
 from raftan.order_documents import pick_list
-from raftan.orders.announcements import format_order_number
+from raftan.order_numbers import format_order_number
 from tests.support.database import record_queries
 
 PATH = "/orders/pick-list"

@@ -21,7 +21,7 @@ def get_cart_quantities(client):
     return {line["offer"]["id"]: line["current"]["qty"] for line in list_cart_lines(client)}
 
 
-def create_dearer_offer(offer):
+def create_costlier_offer(offer):
     return OfferFactory(product=offer.product, tiers=[(1, 9900)])
 
 
@@ -59,13 +59,13 @@ def test_totals_are_equal_with_an_earlier_cart_line(client, changes):
 
 
 def test_plan_announces_the_cart_lines_that_it_replaces(client, offer):
-    add_to_cart(client, create_dearer_offer(offer), 3)
+    add_to_cart(client, create_costlier_offer(offer), 3)
 
     assert [line["qty"] for line in get_plan(client)["replaced_lines"]] == [3]
 
 
 def test_announced_line_is_replaced(client, offer):
-    add_to_cart(client, create_dearer_offer(offer), 3)
+    add_to_cart(client, create_costlier_offer(offer), 3)
 
     accept_plan(client, get_plan(client))
 
@@ -73,26 +73,26 @@ def test_announced_line_is_replaced(client, offer):
 
 
 def test_line_added_after_planning_is_not_replaced(client, offer):
-    dearer_offer = create_dearer_offer(offer)
+    costlier_offer = create_costlier_offer(offer)
     plan = get_plan(client)
-    add_to_cart(client, dearer_offer, 3)
+    add_to_cart(client, costlier_offer, 3)
 
     response = accept_plan(client, plan)
 
     assert response.json["code"] == "plan_changed"
-    assert get_cart_quantities(client) == {str(dearer_offer.id): 3}
+    assert get_cart_quantities(client) == {str(costlier_offer.id): 3}
 
 
 def test_price_change_leaves_the_cart_as_it_was(client, offer):
-    dearer_offer = create_dearer_offer(offer)
-    add_to_cart(client, dearer_offer, 3)
+    costlier_offer = create_costlier_offer(offer)
+    add_to_cart(client, costlier_offer, 3)
     plan = get_plan(client)
     update_row(offer.tiers[0], unit_price_kurus=8501)
 
     response = accept_plan(client, plan)
 
     assert response.json["code"] == "plan_changed"
-    assert get_cart_quantities(client) == {str(dearer_offer.id): 3}
+    assert get_cart_quantities(client) == {str(costlier_offer.id): 3}
 
 
 @pytest.mark.parametrize("changes", [{"qty_available": 9}, {"status": OfferStatus.PAUSED}])

@@ -113,7 +113,7 @@ def test_plan_equals_exhaustive_search():
         assert score_solution(market, solution) == search_exhaustively(market), f"seed={seed}"
 
 
-def test_plan_is_never_dearer_than_item_by_item():
+def test_plan_never_costs_more_than_item_by_item():
     for seed, _, solution in solve_markets():
         assert solution.total_kurus <= solution.item_by_item_total_kurus, f"seed={seed}"
 

@@ -29,7 +29,7 @@ def summarize_differences(differences):
 
 @pytest.fixture
 def two_product_list(client):
-    """One seller has both products, each 1.00 dearer than another seller has it."""
+    """One seller has both products, each for 1.00 more than another seller."""
     seller = PharmacyFactory()
     for _ in range(2):
         product = create_flat_offer(10_000).product

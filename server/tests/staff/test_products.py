@@ -14,8 +14,8 @@ def find_review(client, product):
     return review
 
 
-def decide_product(client, product, verdict, **body):
-    return decide_item(client, "products", find_review(client, product), verdict, **body)
+def decide_product(client, product, action, **body):
+    return decide_item(client, "products", find_review(client, product), action, **body)
 
 
 def correct_product(client, review, **changes):

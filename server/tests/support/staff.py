@@ -27,14 +27,14 @@ def list_items(client, list_name, **query):
     return response.json["items"]
 
 
-def decide_item(client, list_name, item, verdict, **body):
-    """Post `verdict` on the version of `item` that a list returned."""
-    path = f"/staff/{list_name}/{item['id']}/{verdict}"
+def decide_item(client, list_name, item, action, **body):
+    """Post `action` on the version of `item` that a list returned."""
+    path = f"/staff/{list_name}/{item['id']}/{action}"
     return client.post(path, json={"version": item["version"], **body})
 
 
-def decide_first_item(client, list_name, verdict, **body):
-    return decide_item(client, list_name, list_items(client, list_name)[0], verdict, **body)
+def decide_first_item(client, list_name, action, **body):
+    return decide_item(client, list_name, list_items(client, list_name)[0], action, **body)
 
 
 def race_requests(*requests):
