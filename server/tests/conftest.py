@@ -1,3 +1,4 @@
+import gc
 import shutil
 from functools import partial
 from threading import Thread
@@ -5,11 +6,11 @@ from uuid import uuid4
 
 import pytest
 import socketio
-from redis import Redis
 from sqlalchemy import text
 from werkzeug.serving import make_server
 
 from dev.databases import (
+    connect_to_maintenance_database,
     create_database_if_missing,
     drop_database,
     migrate_database,
@@ -24,9 +25,11 @@ from raftan.auth.access_tokens import create_access_token
 from raftan.database import session
 from raftan.gateways import Gateways
 from raftan.models.base import Base
-from tests.support.client import ApiClient, create_auth_session
+from raftan.redis_client import get_redis_client
+from tests.support.client import create_auth_session
 from tests.support.fake_push import FakePushSender
 from tests.support.network import find_free_port
+from tests.support.openapi import ValidatingClient
 
 
 @pytest.fixture(scope="session")
@@ -36,6 +39,8 @@ def base_settings(tmp_path_factory):
     database_url = replace_database_name(create_dev_settings().database_url, name)
     create_database_if_missing(database_url)
     try:
+        with connect_to_maintenance_database(database_url) as connection:
+            connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
         migrate_database(database_url)
         yield create_dev_settings(
             database_url=database_url,
@@ -71,9 +76,12 @@ def app(base_settings, fake_store):
         push=FakePushSender(),
     )
     app = create_app(base_settings, gateways)
-    app.test_client_class = ApiClient
+    app.test_client_class = ValidatingClient
     app.config["PROPAGATE_EXCEPTIONS"] = True
     app.extensions["celery"].conf.task_always_eager = True
+    # As in raftan.wsgi, the garbage collector skips the start-up heap.
+    gc.freeze()
+    gc.set_threshold(50_000)
     return app
 
 
@@ -88,9 +96,9 @@ def isolated_app_context(app, base_settings, mail_directory):
         tables = [documents, *reversed(Base.metadata.sorted_tables)]
         session.execute(text("; ".join(f"DELETE FROM {table.fullname}" for table in tables)))
         session.commit()
-    with Redis.from_url(base_settings.redis_url) as redis:
-        for key in redis.scan_iter(f"*{base_settings.redis_key_prefix}*", count=10_000):
-            redis.delete(key)
+    redis = get_redis_client(base_settings.redis_url)
+    for key in redis.scan_iter(f"*{base_settings.redis_key_prefix}*", count=10_000):
+        redis.delete(key)
     for directory in (mail_directory / "new", base_settings.upload_directory):
         shutil.rmtree(directory)
         directory.mkdir()

@@ -63,7 +63,6 @@ def create_path_values(rule):
 
 
 ROUTES = list_routes()
-PROTECTED_ROUTES = [route for route in ROUTES if route[2] != "anonymous"]
 
 
 def list_paths(*access_rules):
@@ -88,21 +87,25 @@ def test_staff_paths_require_the_staff_role():
     assert {rule for _, path, rule in ROUTES if path.startswith("/staff")} <= {"staff"}
 
 
-@pytest.mark.parametrize(("method", "path", "access_rule"), PROTECTED_ROUTES)
-def test_route_admits_only_the_callers_of_its_rule(
-    anonymous_client, create_client, method, path, access_rule
+@pytest.mark.parametrize("caller", ["anonymous", *CALLERS])
+def test_caller_is_refused_by_exactly_the_rules_that_exclude_it(
+    anonymous_client, create_client, caller
 ):
-    clients = {name: create_client(create_member()) for name, create_member in CALLERS.items()}
-    clients["anonymous"] = anonymous_client
+    client = create_client(CALLERS[caller]()) if caller in CALLERS else anonymous_client
+    protected_routes = [route for route in ROUTES if route[2] != "anonymous"]
+    # Deleting the account ends the caller's session, so it comes last.
+    protected_routes.sort(key=lambda route: route[:2] == ("DELETE", "/me"))
 
     status_codes = {
-        name: client.open(path, method=method, json={}, buffered=True).status_code
-        for name, client in clients.items()
+        (method, path): client.open(path, method=method, json={}, buffered=True).status_code
+        for method, path, _ in protected_routes
     }
 
-    refusals = {name: code for name, code in status_codes.items() if code in (401, 403)}
-    forbidden_callers = set(CALLERS) - ALLOWED_CALLERS_BY_RULE[access_rule]
-    assert refusals == {"anonymous": 401} | dict.fromkeys(forbidden_callers, 403)
+    assert {route: code for route, code in status_codes.items() if code in (401, 403)} == {
+        (method, path): 403 if caller in CALLERS else 401
+        for method, path, access_rule in protected_routes
+        if caller not in ALLOWED_CALLERS_BY_RULE[access_rule]
+    }
 
 
 def test_openapi_document_declares_no_security_for_anonymous_routes():

@@ -63,18 +63,18 @@ REVIEW_QUEUES = ["applications", "disputes", "iban-changes", "pending-products"]
 
 def create_scenario(create_client, fake_store):
     """Create sales, purchases and staff queues, and return each role's member."""
-    pharmacy, colleague, staff = PharmacyFactory(), PharmacyFactory(), StaffFactory()
-    own_offer, other_offer = OfferFactory(seller=pharmacy), OfferFactory(seller=colleague)
+    pharmacy, counterparty, staff = PharmacyFactory(), PharmacyFactory(), StaffFactory()
+    own_offer, other_offer = OfferFactory(seller=pharmacy), OfferFactory(seller=counterparty)
     # The open checkout comes last, because a buyer has only one.
     for status in reversed(OrderStatus):
-        create_order_with_status(status, pharmacy, OfferFactory(seller=colleague), staff=staff)
+        create_order_with_status(status, pharmacy, OfferFactory(seller=counterparty), staff=staff)
     for status in SALE_STATUSES:
-        create_order_with_status(status, colleague, own_offer, qty=10)
+        create_order_with_status(status, counterparty, own_offer, qty=10)
 
     client = create_client(pharmacy.member)
     add_to_cart(client, other_offer)
-    add_to_cart(create_client(colleague.member), own_offer)
-    add_to_list(create_client(colleague.member), own_offer.product)
+    add_to_cart(create_client(counterparty.member), own_offer)
+    add_to_list(create_client(counterparty.member), own_offer.product)
     add_to_list(client, other_offer.product)
     post_upload(client)
     post_upload(client, create_jpeg(), "koli.jpg")
@@ -95,7 +95,7 @@ def create_scenario(create_client, fake_store):
         "member": pharmacy.member,
         "staff": staff,
         "applicant": applicant,
-        "planner": colleague.member,
+        "planner": counterparty.member,
     }
 
 

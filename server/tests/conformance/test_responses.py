@@ -1,13 +1,11 @@
 """Schemathesis finds no 5xx and no response that differs from openapi.json."""
 
 import pytest
-import schemathesis
 
-from dev.settings import SERVER_DIRECTORY
 from tests.conformance.cases import send_cases
 from tests.conformance.scenario import create_scenario, get_review_versions, list_valid_values
+from tests.support.openapi import load_openapi_schema
 
-DOCUMENT_PATH = SERVER_DIRECTORY / "openapi.json"
 # Reads come before the writes that change what they return, and deletions come last.
 METHOD_ORDER = ["get", "patch", "put", "post", "delete"]
 PATH_PREFIXES_BY_ROLE = {
@@ -21,7 +19,7 @@ PATH_PREFIXES_BY_ROLE = {
 
 @pytest.fixture
 def operations(app):
-    schema = schemathesis.openapi.from_path(DOCUMENT_PATH)
+    schema = load_openapi_schema()
     schema.app = app
     return sorted(
         (result.ok() for result in schema.get_all_operations()),
