@@ -161,4 +161,5 @@ def connect_socket(live_server_url):
 
     yield connect_client_socket
     for socket in sockets:
-        socket.disconnect()
+        # The client closes at once, then waits 3 seconds for a close frame.
+        Thread(target=socket.disconnect, daemon=True).start()

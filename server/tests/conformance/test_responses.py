@@ -1,10 +1,11 @@
 """Schemathesis finds no 5xx and no response that differs from openapi.json."""
 
 import pytest
+import schemathesis
 
 from tests.conformance.cases import send_cases
 from tests.conformance.scenario import create_scenario, get_review_versions, list_valid_values
-from tests.support.openapi import load_openapi_schema
+from tests.support.openapi import DOCUMENT_PATH
 
 # Reads come before the writes that change what they return, and deletions come last.
 METHOD_ORDER = ["get", "patch", "put", "post", "delete"]
@@ -19,7 +20,7 @@ PATH_PREFIXES_BY_ROLE = {
 
 @pytest.fixture
 def operations(app):
-    schema = load_openapi_schema()
+    schema = schemathesis.openapi.from_path(DOCUMENT_PATH)
     schema.app = app
     return sorted(
         (result.ok() for result in schema.get_all_operations()),

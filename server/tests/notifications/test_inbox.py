@@ -21,6 +21,13 @@ def test_inbox_lists_own_notifications_newest_first(member, add_notification, cr
     assert [item["title"] for item in items] == ["Sipariş 3", "Sipariş 1"]
 
 
+def test_notification_is_returned_by_its_id(member, add_notification, create_client):
+    client = create_client(member)
+    add_notification(member)
+
+    assert client.get(f"/notifications/{get_newest_id(client)}").json["title"] == "Sipariş 1"
+
+
 def test_reading_one_leaves_the_others_unread(member, add_notification, create_client):
     client = create_client(member)
     add_notification(member)

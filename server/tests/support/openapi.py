@@ -7,10 +7,12 @@ import schemathesis
 from dev.settings import SERVER_DIRECTORY
 from tests.support.client import ApiClient
 
+DOCUMENT_PATH = SERVER_DIRECTORY / "openapi.json"
+
 
 @cache
 def load_openapi_schema():
-    return schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
+    return schemathesis.openapi.from_path(DOCUMENT_PATH)
 
 
 class ValidatingClient(ApiClient):
