@@ -7,6 +7,7 @@ import { showErrorToast } from '../components/view/ToastHost';
 import { useDeviceAdapters } from '../device/DeviceAdaptersContext';
 import { getSessionMemberId } from './sessionTokens';
 
+const STORAGE_KEY = 'queryCache';
 const STALE_MS = 15 * 1000;
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -33,7 +34,7 @@ const createQueryClient = () =>
 
 const createPersistOptions = (storage, memberId) => ({
   persister: createAsyncStoragePersister({
-    key: 'queryCache',
+    key: STORAGE_KEY,
     storage: {
       ...storage,
       // Writes are throttled, so one can arrive after its member signed out.
@@ -56,6 +57,8 @@ const createPersistOptions = (storage, memberId) => ({
     defaultOptions: { queries: { gcTime: CACHE_LIFETIME_MS } },
   },
 });
+
+export const eraseStoredCache = storage => storage.removeItem(STORAGE_KEY);
 
 /** One query cache per member. Give it `key={memberId}`. */
 const MemberQueryProvider = ({ memberId, children }) => {
