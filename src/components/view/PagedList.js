@@ -70,7 +70,8 @@ const PagedList = ({
       keyExtractor={getItemId}
       ListHeaderComponent={listHeader || null}
       ListEmptyComponent={
-        query.data ? (
+        // Placeholder data belongs to the previous search, so it cannot show that this one is empty.
+        query.data && !query.isPlaceholderData ? (
           emptyState
         ) : (
           <QueryFallback query={query} placeholderShape={placeholderShape} />

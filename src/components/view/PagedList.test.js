@@ -67,3 +67,15 @@ test('scrolling to row 500 unmounts the rows far above it', () => {
   expect(screen.getByText('Row 500')).toBeOnTheScreen();
   expect(listMountedRows().length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
+
+test('the empty result of the previous search does not stand for the next one', () => {
+  render(
+    <PagedList
+      query={{ data: { pages: [buildPage([])] }, isPlaceholderData: true }}
+      emptyState={<Text>No matches</Text>}
+    />,
+  );
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  expect(screen.queryByText('No matches')).not.toBeOnTheScreen();
+});
