@@ -27,6 +27,8 @@ const PAGE = `<!doctype html>
     body { overflow: hidden; max-width: 430px; margin: auto; transform: scale(1); }
     html { background: #dedbd6; }
     #root { display: flex; }
+    /* A multiline input grows with its text, as on a phone. */
+    textarea { field-sizing: content; }
   </style>
   <body>
     <div id="root" data-api-url="${API_URL}"></div>

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../utils/dates';
 import {
-  formatAmount,
   formatBasisPoints,
   formatDecimal,
   formatDiscount,
@@ -16,7 +15,6 @@ const useFormatters = () => {
   const { language } = useTranslation().i18n;
   return useMemo(
     () => ({
-      formatAmount: amountKurus => formatAmount(amountKurus, language),
       formatBasisPoints: basisPoints =>
         formatBasisPoints(basisPoints, language),
       formatDate: (value, patternName) =>

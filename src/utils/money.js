@@ -7,7 +7,7 @@ export const formatInteger = (value, language) =>
   String(value).replace(/\B(?=(\d{3})+$)/g, SEPARATORS[language].group);
 
 /** Formats an amount without the currency symbol: 416500 is "4.165,00" in Turkish. */
-export const formatAmount = (amountKurus, language) => {
+const formatAmount = (amountKurus, language) => {
   const lira = formatInteger(Math.floor(amountKurus / 100), language);
   const kurus = String(amountKurus % 100).padStart(2, '0');
   return `${lira}${SEPARATORS[language].decimal}${kurus}`;

@@ -35,6 +35,15 @@ export const groupCharacters = (value, groupSize) =>
 export const formatOrderNumber = orderNumber =>
   groupCharacters(orderNumber, 3).replace(/ /g, '\u00a0');
 
+/**
+ * Inserts zero-width spaces between the parts of a long e-mail address or file name. Without them,
+ * a line that is too narrow breaks after an arbitrary letter.
+ */
+export const addBreakOpportunities = text =>
+  text.replace(/\S{16,}/g, word =>
+    word.replace(/_+/g, '$&\u200b').replace(/@|\.(?=[^\d.])/g, '\u200b$&'),
+  );
+
 /** Returns a key for idempotent requests. It is unique per member, and not a secret. */
 export const createIdempotencyKey = () =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;

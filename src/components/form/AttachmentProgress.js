@@ -27,7 +27,11 @@ const AttachmentProgress = ({ fileName, progress, onCancel }) => {
       >
         <Row>
           <Column fill>
-            <Typography variant="bodyStrong" numberOfLines={1}>
+            <Typography
+              variant="bodyStrong"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {fileName}
             </Typography>
           </Column>

@@ -4,7 +4,10 @@ import { spacing } from '../../styles/theme';
 import BareInput from './BareInput';
 import FieldFrame from './FieldFrame';
 
-/** `trailing` is an element inside the outline. Other props go to the TextInput. */
+/**
+ * `trailing` is an element inside the outline. With `wrapsText`, a one-line value that is too long
+ * continues below instead of scrolling. Other props go to the TextInput.
+ */
 const TextField = ({
   label,
   error,
@@ -12,6 +15,7 @@ const TextField = ({
   isInvalid,
   fill,
   trailing,
+  wrapsText,
   onBlur,
   ...inputProps
 }) => {
@@ -20,6 +24,14 @@ const TextField = ({
   const handleBlur = () => {
     setIsFocused(false);
     onBlur?.();
+  };
+
+  const wrappingProps = wrapsText && {
+    multiline: true,
+    submitBehavior: 'blurAndSubmit',
+    // A paste can still hold line breaks.
+    onChangeText: text =>
+      inputProps.onChangeText(text.replace(/[\r\n]+/g, ' ')),
   };
 
   return (
@@ -39,8 +51,10 @@ const TextField = ({
           styles.input,
           trailing && styles.beforeTrailing,
           inputProps.multiline && styles.multiline,
+          wrapsText && styles.wrapping,
         ]}
         {...inputProps}
+        {...wrappingProps}
       />
       {trailing}
     </FieldFrame>
@@ -50,6 +64,7 @@ const TextField = ({
 const styles = StyleSheet.create({
   input: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 14 },
   beforeTrailing: { paddingRight: 0 },
+  wrapping: { paddingTop: 14, paddingBottom: 14 },
   multiline: {
     minHeight: 96,
     paddingVertical: spacing.md,

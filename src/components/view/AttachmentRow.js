@@ -25,7 +25,11 @@ const AttachmentRow = ({ upload }) => {
         color="accentForeground"
       />
       <Column fill>
-        <Typography variant="bodyStrong" numberOfLines={1}>
+        <Typography
+          variant="bodyStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {upload.file_name}
         </Typography>
       </Column>

@@ -1,5 +1,6 @@
 import { Text } from 'react-native';
 import { MAX_FONT_SCALE, palette, textStyles } from '../../styles/theme';
+import { addBreakOpportunities } from '../../utils/text';
 
 /** `variant` is a key of `textStyles`, and `color` a key of `palette`. */
 const Typography = ({
@@ -7,6 +8,7 @@ const Typography = ({
   color = 'foreground',
   align,
   style,
+  children,
   ...textProps
 }) => (
   <Text
@@ -17,7 +19,12 @@ const Typography = ({
       style,
     ]}
     {...textProps}
-  />
+  >
+    {/* A copy of selectable text would include the zero-width spaces. */}
+    {typeof children === 'string' && !textProps.selectable
+      ? addBreakOpportunities(children)
+      : children}
+  </Text>
 );
 
 export default Typography;

@@ -5,6 +5,7 @@ const IbanField = fieldProps => {
   const { t } = useTranslation();
   return (
     <FormTextField
+      wrapsText
       name="iban"
       label={t('application.fields.iban')}
       hint={t('application.hints.iban')}

@@ -11,7 +11,7 @@ const MAX_CELL_LENGTH = 200;
 
 const INPUT_PROPS = {
   gtin: { inputMode: 'numeric' },
-  name: { autoCapitalize: 'words' },
+  name: { autoCapitalize: 'words', wrapsText: true },
   batch: { autoCapitalize: 'characters', autoCorrect: false },
   expiry: { inputMode: 'decimal' },
   qty: { inputMode: 'numeric' },

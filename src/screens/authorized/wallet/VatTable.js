@@ -6,52 +6,37 @@ import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import { palette, radius, spacing } from '../../../styles/theme';
 
-const TableRow = ({ rate, amounts, color, variant }) => (
-  <Row gap="xs">
-    <Typography variant="captionStrong" color={color} style={styles.rate}>
-      {rate}
-    </Typography>
-    {amounts.map((text, index) => (
-      <Column key={index} fill>
-        <Typography
-          variant={variant}
-          color={color}
-          align="right"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {text}
-        </Typography>
-      </Column>
-    ))}
-  </Row>
-);
+const AMOUNT_NAMES = ['net', 'vat', 'gross'];
 
 const VatTable = ({ vatTotals }) => {
   const { t } = useTranslation();
-  const { formatAmount, formatPercent } = useFormatters();
+  const { formatKurus, formatPercent } = useFormatters();
+
+  const renderRate = total => (
+    <Column key={total.vat_percent} gap="xs">
+      <Typography variant="captionStrong">
+        {t('statements.vat.rate', {
+          percent: formatPercent(total.vat_percent),
+        })}
+      </Typography>
+      <Row wrap>
+        {AMOUNT_NAMES.map(name => (
+          <Column key={name} style={styles.cell}>
+            <Typography variant="caption" color="foregroundMuted">
+              {t(`statements.vat.${name}`)}
+            </Typography>
+            <Typography variant="caption">
+              {formatKurus(total[`${name}_kurus`])}
+            </Typography>
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+
   return (
-    <Column gap="sm" style={styles.table}>
-      <TableRow
-        variant="captionStrong"
-        color="foregroundMuted"
-        rate={t('statements.vat.rate')}
-        amounts={[
-          t('statements.vat.net'),
-          t('statements.vat.vat'),
-          t('statements.vat.gross'),
-        ]}
-      />
-      {vatTotals.map(total => (
-        <TableRow
-          key={total.vat_percent}
-          variant="caption"
-          rate={formatPercent(total.vat_percent)}
-          amounts={[total.net_kurus, total.vat_kurus, total.gross_kurus].map(
-            formatAmount,
-          )}
-        />
-      ))}
+    <Column gap="md" style={styles.table}>
+      {vatTotals.map(renderRate)}
     </Column>
   );
 };
@@ -62,7 +47,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: palette.canvas,
   },
-  rate: { minWidth: 40 },
+  // Three equal columns. A wider amount widens its cell, and moves the next to a new line.
+  cell: { flexGrow: 1, minWidth: '31%' },
 });
 
 export default VatTable;

@@ -32,7 +32,7 @@ test('sales show their payout and their VAT', async () => {
   await openStatement({ sales: SALES });
 
   expect(await screen.findByText('₺11.300,00')).toBeOnTheScreen();
-  expect(screen.getByText('2.000,00')).toBeOnTheScreen();
+  expect(screen.getByText('₺2.000,00')).toBeOnTheScreen();
 });
 
 test('the month before January is the previous December', async () => {

@@ -106,6 +106,7 @@ const NewProductSheet = ({ searchText, onSelect, onClose }) => {
         onSubmitEditing={() => form.setFocus('name')}
       />
       <FormTextField
+        wrapsText
         control={form.control}
         name="name"
         label={t('listings.newProduct.fields.name')}

@@ -59,6 +59,7 @@ const ProductCorrectionSheet = ({ review: { version, product }, onClose }) => {
       onClose={onClose}
     >
       <FormTextField
+        wrapsText
         control={form.control}
         name="name"
         label={fields.name.label}
