@@ -6,11 +6,11 @@ import { spacing } from '../../styles/theme';
 import { formatGtin } from '../../utils/gtin';
 import SearchField from '../form/SearchField';
 import ActionButton from '../view/ActionButton';
+import EmptyState from '../view/EmptyState';
 import IconButton from '../view/IconButton';
 import ProductRow from '../view/ProductRow';
 import QueryContent from '../view/QueryContent';
 import StatusChip from '../view/StatusChip';
-import Typography from '../view/Typography';
 import BottomSheet from './BottomSheet';
 import ScannerModal from './ScannerModal';
 
@@ -63,9 +63,12 @@ const ProductPickerSheet = ({
 
   const renderProducts = products =>
     products.length === 0 ? (
-      <Typography color="foregroundMuted">
-        {t('search.picker.noMatches')}
-      </Typography>
+      <EmptyState
+        icon="magnify"
+        tone="neutral"
+        title={t('search.picker.noMatches')}
+        message={t('search.picker.noMatchesHint')}
+      />
     ) : (
       products.map(product => (
         <ProductOption
@@ -120,9 +123,10 @@ const ProductPickerSheet = ({
         contentContainerStyle={styles.content}
       >
         {searchText === '' ? (
-          <Typography color="foregroundMuted">
-            {t('search.picker.instruction')}
-          </Typography>
+          <EmptyState
+            icon="barcode-scan"
+            title={t('search.picker.instruction')}
+          />
         ) : (
           <QueryContent query={query} placeholderShape="list">
             {renderProducts}
@@ -137,7 +141,7 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   // A fixed height keeps the search field still while the matches change.
   results: { height: 400 },
-  content: { padding: spacing.lg, paddingTop: spacing.sm },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.sm },
 });
 
 export default ProductPickerSheet;

@@ -5,9 +5,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import EmptyState from '../../../components/view/EmptyState';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import StatusChip from '../../../components/view/StatusChip';
+import Typography from '../../../components/view/Typography';
 import { useDeviceAdapters } from '../../../device/DeviceAdaptersContext';
 import useSecondsUntil from '../../../hooks/useSecondsUntil';
-import { palette } from '../../../styles/theme';
+import { palette, spacing } from '../../../styles/theme';
 import { formatCountdown } from '../cart/ReservationNotice';
 import { isAwaitingCard } from './checkoutState';
 import useCheckoutResult from './useCheckoutResult';
@@ -55,6 +56,9 @@ const CardPage = ({ url }) => {
             color={palette.accent}
             aria-label={t('common.loading')}
           />
+          <Typography color="foregroundMuted" align="center">
+            {t('checkout.card.loading')}
+          </Typography>
         </View>
       )}
     </>
@@ -97,6 +101,8 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
     pointerEvents: 'none',
   },
 });

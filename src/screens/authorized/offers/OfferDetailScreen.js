@@ -114,6 +114,7 @@ const OfferDetailScreen = ({ navigation, route: { params } }) => {
       icon="tag-off-outline"
       tone="neutral"
       title={t('offers.detail.removed')}
+      message={t('offers.detail.removedHint')}
       actionLabel={t('offers.browse')}
       onAction={() => navigation.replace('Search')}
     />

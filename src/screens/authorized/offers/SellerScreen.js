@@ -41,6 +41,7 @@ const SellerScreen = ({ navigation, route: { params } }) => {
               icon="store-off-outline"
               tone="neutral"
               title={t('offers.seller.removed')}
+              message={t('offers.seller.removedHint')}
               actionLabel={t('offers.browse')}
               onAction={() => navigation.replace('Search')}
             />
