@@ -16,6 +16,7 @@ const {
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
+  saveSubmissionScreenshots,
 } = require('../support/screenshots');
 const { callControl } = require('../support/server');
 
@@ -150,6 +151,57 @@ test('checkout and card page', async ({ openApp }) => {
   await saveScreenshot(page, 'checkout-expired');
 });
 
+test('a checkout and a card page that fail', async ({ openApp }) => {
+  const page = await openApp((await createCart()).buyer.email);
+  await openTab(page, 'Sepet');
+  await pressButton(page, 'Ödemeye geç');
+  await saveSubmissionScreenshots(page, 'checkout', /^\/orders$/, 'Kartla öde');
+
+  await page.reload();
+  await openTab(page, 'Sepet');
+  await pressButton(page, 'Ödemeye geç');
+  let dropConnections;
+  const dropped = new Promise(resolve => {
+    dropConnections = resolve;
+  });
+  await page.route('**/dev/payments/*', async route => {
+    await dropped;
+    await route.abort();
+  });
+  await pressButton(page, 'Kartla öde');
+  await expect(page.locator('iframe')).toBeVisible();
+  await saveScreenshot(page, 'card-payment-loading');
+  dropConnections();
+  await expect(findText(page, 'Ödeme sayfası açılamadı')).toBeVisible();
+  await saveLoadedScreenshots(page, 'card-payment-failed');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await pressButton(page, 'Yeniden dene');
+  await submitCardPage(page);
+  await expect(page.locator('iframe')).toHaveCount(0);
+  await saveLoadedScreenshots(page, 'checkout-paid');
+});
+
+test('a cart without a shipping quote', async ({ openApp }) => {
+  const page = await openApp((await createCart()).buyer.email);
+  await page.route('**/cart', async route => {
+    const response = await route.fetch();
+    const cart = await response.json();
+    const json = {
+      ...cart,
+      groups: cart.groups.map(group => ({ ...group, shipping_kurus: null })),
+      shipping_kurus: null,
+      total_kurus: null,
+    };
+    await route.fulfill({ response, json });
+  });
+  await page.reload();
+  await openTab(page, 'Sepet');
+  await expect(findText(page, 'şu anda hesaplanamıyor')).toBeVisible();
+  await saveLoadedScreenshots(page, 'cart-no-quote');
+  await page.unrouteAll({ behavior: 'wait' });
+});
+
 test('cart and checkout in English', async ({ openApp }) => {
   const { buyer } = await createCart('en');
   const page = await openApp(buyer.email, { language: 'en' });
@@ -162,4 +214,7 @@ test('cart and checkout in English', async ({ openApp }) => {
   await pressButton(page, 'Pay by card');
   await waitForCardPage(page);
   await saveScreenshot(page, 'card-payment-en');
+  await pressButton(page, 'Back');
+  await expect(page.locator('iframe')).toHaveCount(0);
+  await saveLoadedScreenshots(page, 'checkout-reserved-en');
 });

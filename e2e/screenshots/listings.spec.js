@@ -1,3 +1,4 @@
+const { randomUUID } = require('node:crypto');
 const {
   expect,
   findText,
@@ -14,9 +15,11 @@ const {
   startListing,
 } = require('../support/listings');
 const {
+  saveFallbackScreenshots,
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
+  saveRefreshFailureScreenshot,
   saveScreenshot,
 } = require('../support/screenshots');
 const { callControl } = require('../support/server');
@@ -77,9 +80,10 @@ test('the Selling tab and bulk actions', async ({ openApp }) => {
   await saveOfflineScreenshot(page, 'listing-selection');
   await pressButton(page, 'Fiyat değiştir');
   await fillFields(page, { 'Oran (%)': '10' });
-  await saveScreenshot(page, 'listing-selection-prices');
+  await saveLoadedScreenshots(page, 'listing-selection-prices');
   await pressSheetButton(page, 'Vazgeç');
   await pressButton(page, 'Yayına al');
+  await saveLoadedScreenshots(page, 'listing-selection-status');
   await pressSheetButton(page, 'Yayına al');
   await expect(findText(page, '1 ilan değişmedi')).toBeVisible();
   await saveScreenshot(page, 'listing-selection-refusals');
@@ -87,6 +91,37 @@ test('the Selling tab and bulk actions', async ({ openApp }) => {
   await page.getByRole('searchbox').last().fill('bulunmayan');
   await expect(findText(page, 'Eşleşen ilan yok')).toBeVisible();
   await saveScreenshot(page, 'listing-selection-empty');
+});
+
+test('listing selection, opened by a notification', async ({ openApp }) => {
+  const page = await openApp((await createSellerWithOffers()).email);
+  const notification = {
+    id: randomUUID(),
+    topic: 'listings',
+    title: 'İlanlarınız duraklatılacak',
+    body: '2 ilanınızın son kullanma tarihi yaklaşıyor.',
+    target: 'listing',
+    target_id: null,
+    created_at: new Date().toISOString(),
+    read_at: new Date().toISOString(),
+  };
+  await page.route('**/notifications', route =>
+    route.fulfill({ json: { items: [notification], next_cursor: null } }),
+  );
+  await pressButton(page, 'Bildirimler');
+  await saveFallbackScreenshots(page, 'listing-selection', /^\/listings$/, () =>
+    pressButton(page, notification.title),
+  );
+});
+
+test('listings that fail to refresh, and no matches', async ({ openApp }) => {
+  const page = await openApp((await createSellerWithOffers()).email);
+  await openTab(page, 'Satış');
+  await expect(findText(page, 'Vitanova D3').last()).toBeVisible();
+  await page.getByRole('searchbox').fill('bulunmayan');
+  await expect(findText(page, 'Eşleşen ilan yok')).toBeVisible();
+  await saveScreenshot(page, 'selling-no-matches');
+  await saveRefreshFailureScreenshot(page, 'selling', /^\/listings$/);
 });
 
 test('editing a listing', async ({ openApp }) => {
@@ -108,6 +143,11 @@ test('editing a listing', async ({ openApp }) => {
   await findText(page, 'Bugün').scrollIntoViewIfNeeded();
   await page.mouse.wheel(0, 1000);
   await saveLoadedScreenshots(page, 'listing-editor-expiry-pricing');
+  await pressButton(page, 'Takvimden seç');
+  await saveLoadedScreenshots(page, 'listing-editor-calendar');
+  await pressSheetButton(page, 'Kapat');
+  await pressButton(page, 'Geri');
+  await saveLoadedScreenshots(page, 'listing-editor-discard');
 });
 
 test('a new listing', async ({ openApp }) => {
@@ -139,6 +179,9 @@ test('a new listing', async ({ openApp }) => {
   await scanBarcode(page, createUnknownGtin());
   await expect(findText(page, 'Bu ürünle devam et')).toBeVisible();
   await saveLoadedScreenshots(page, 'listing-new-product');
+  await fillFields(page, { 'Ürün adı': LONG_NAME });
+  await pressSheetButton(page, 'Bu ürünle devam et');
+  await saveLoadedScreenshots(page, 'listing-new-product-invalid');
   await page.reload();
 
   await startListing(page, product);
@@ -172,4 +215,11 @@ test('listings in English', async ({ openApp }) => {
   await page.getByRole('button', { name: /^Dermalis/ }).click();
   await expect(findText(page, 'No other pharmacy')).toBeVisible();
   await saveLoadedScreenshots(page, 'listing-editor-en');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'New listing');
+  await saveLoadedScreenshots(page, 'listing-new-en');
+  await pressButton(page, 'Search catalog');
+  await saveScreenshot(page, 'product-picker-en');
+  await pressButton(page, 'Scan a barcode');
+  await saveScreenshot(page, 'scanner-en');
 });

@@ -1,4 +1,8 @@
-const { fillApplication, fillField } = require('../support/application');
+const {
+  fillApplication,
+  fillField,
+  pickLicenseFile,
+} = require('../support/application');
 const {
   expect,
   findText,
@@ -7,26 +11,36 @@ const {
   test,
 } = require('../support/fixtures');
 const {
+  holdRequests,
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
+  saveSubmissionScreenshots,
 } = require('../support/screenshots');
 const { callControl, readLatestCode } = require('../support/server');
+
+const LONG_EMAIL = 'ayse.karaosmanoglu@buyukcekmece.eczanesi.example';
+// A PNG of an empty frame is about 2 kB.
+const MIN_RENDERED_PDF_BYTES = 8000;
 
 const saveScreenshotAt = async (page, text, name) => {
   await findText(page, text).last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, name);
 };
 
-const drawSpecimenLicense = async context => {
+/** `format` is "jpeg" or "pdf". */
+const drawSpecimenLicense = async (context, format = 'jpeg') => {
   const page = await context.newPage();
   await page.setViewportSize({ width: 595, height: 842 });
   await page.setContent(
     '<body style="border: 6px double; margin: 32px; padding: 240px 0; text-align: center">' +
       '<h1>Eczane Ruhsatnamesi</h1><h2>Moda Eczanesi</h2><p>Örnektir, geçerli değildir.</p>',
   );
-  const buffer = await page.screenshot({ type: 'jpeg' });
+  const buffer =
+    format === 'pdf'
+      ? await page.pdf({ format: 'A4' })
+      : await page.screenshot({ type: 'jpeg' });
   await page.close();
   return buffer;
 };
@@ -53,11 +67,55 @@ test('application form', async ({ openApp }) => {
   await fillApplication(page, { file });
   await saveScreenshot(page, 'application-filled');
   await page.unrouteAll();
+  await saveLoadedScreenshots(
+    page,
+    'application-iban',
+    page.getByRole('textbox', { name: 'IBAN' }),
+  );
   await saveQueryStateScreenshots(page, 'file-viewer', /^\/uploads\//, () =>
     pressButton(page, /dosyasını görüntüle/),
   );
   await pressButton(page, 'Yakınlaştır');
   await saveScreenshot(page, 'file-viewer-enlarged');
+});
+
+test('a PDF with a long name, after a failed upload', async ({ openApp }) => {
+  const page = await openApp((await callControl('/members')).email);
+  const failUploads = await holdRequests(page, /^\/uploads$/);
+  failUploads();
+  await pickLicenseFile(page, {
+    name: 'Moda_Eczanesi_ruhsatname_taranmis_2027.pdf',
+    mimeType: 'application/pdf',
+    buffer: await drawSpecimenLicense(page.context(), 'pdf'),
+  });
+  await saveScreenshotAt(page, 'Yeniden yükle', 'application-upload-failed');
+  await page.unrouteAll();
+  await pressButton(page, 'Yeniden yükle');
+  await pressButton(page, /dosyasını görüntüle/);
+
+  // Chromium's viewer paints in another process, after the frame's load event.
+  const waitUntilRendered = () =>
+    expect
+      .poll(async () => (await page.locator('iframe').screenshot()).length)
+      .toBeGreaterThan(MIN_RENDERED_PDF_BYTES);
+  await waitUntilRendered();
+  await saveLoadedScreenshots(page, 'file-viewer-pdf');
+});
+
+test('an unreadable file', async ({ openApp }) => {
+  const page = await openApp((await callControl('/members')).email);
+  const buffer = await drawSpecimenLicense(page.context());
+  await pickLicenseFile(page, {
+    name: 'ruhsat.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
+  await page.route('**/uploads/*', route =>
+    route.fulfill({ contentType: 'image/jpeg', body: buffer.subarray(0, 16) }),
+  );
+  await pressButton(page, /dosyasını görüntüle/);
+  await expect(findText(page, 'Bu dosya gösterilemiyor')).toBeVisible();
+  await saveLoadedScreenshots(page, 'file-viewer-unreadable');
 });
 
 const START_SCREENS = [
@@ -83,6 +141,9 @@ test('correcting an application', async ({ openApp }) => {
   const page = await openApp('rejected@raftan.example');
   await pressButton(page, 'Başvuruyu düzelt');
   await saveLoadedScreenshots(page, 'application-correction');
+  await pressButton(page, 'Geri');
+  await pressButton(page, 'Sorunuzu ekibimize yazın');
+  await saveLoadedScreenshots(page, 'application-support');
 });
 
 test('application form and file viewer in English', async ({ openApp }) => {
@@ -113,6 +174,9 @@ test('profile and account deletion', async ({ openApp }) => {
   await saveLoadedScreenshots(page, 'profile');
   await saveScreenshotAt(page, 'Üyelik sözleşmesi', 'profile-end');
   await saveOfflineScreenshot(page, 'profile');
+  await pressButton(page, /^Dil /);
+  await saveLoadedScreenshots(page, 'profile-language');
+  await pressButton(page, 'Kapat');
   await pressButton(page, 'Çıkış yap');
   await saveScreenshot(page, 'profile-sign-out');
   await pressButton(page, 'Vazgeç');
@@ -127,12 +191,14 @@ test('profile and account deletion', async ({ openApp }) => {
 test('IBAN change', async ({ openApp }) => {
   const { email } = await callControl('/pharmacies', {
     name: 'Çınar Eczanesi',
+    member__email: LONG_EMAIL,
   });
   const page = await openApp(email);
   await pressButton(page, 'Profil');
+  await saveLoadedScreenshots(page, 'profile-long-email');
   await pressButton(page, 'Değiştir');
   await fillField(page, 'Yeni IBAN', 'TR59 9999');
-  await page.keyboard.press('Enter');
+  await page.getByLabel('Yeni IBAN').blur();
   await expect(findText(page, 'IBAN, TR ile başlar')).toBeVisible();
   await saveScreenshot(page, 'iban-change-invalid');
   await fillField(page, 'Yeni IBAN', 'TR59 9999 8012 3456 7890 1234 56');
@@ -142,8 +208,24 @@ test('IBAN change', async ({ openApp }) => {
   await expect(findText(page, 'E-postanıza bakın')).toBeVisible();
   await saveLoadedScreenshots(page, 'iban-change-code');
   await saveOfflineScreenshot(page, 'iban-change-code');
-  await fillField(page, '6 haneli kod', await readLatestCode(email));
+  const code = await readLatestCode(email);
+  await fillField(
+    page,
+    '6 haneli kod',
+    code === '000000' ? '111111' : '000000',
+  );
+  await expect(findText(page, 'Kod hatalı')).toBeVisible();
+  await saveScreenshot(page, 'iban-change-code-invalid');
+  await fillField(page, '6 haneli kod', code);
   await saveScreenshotAt(page, 'Yeni IBAN inceleniyor', 'profile-iban-pending');
+  await pressButton(page, 'Talebi geri çek');
+  await saveLoadedScreenshots(page, 'profile-iban-withdraw');
+  await saveSubmissionScreenshots(
+    page,
+    'profile-iban-withdraw',
+    /iban/,
+    /^Geri çek/,
+  );
 });
 
 test('profile in English', async ({ openApp }) => {
@@ -180,8 +262,13 @@ test('staff profile', async ({ openApp }) => {
 test('an account that fails to load', async ({ openApp }) => {
   const page = await openApp();
   const { email } = await callControl('/pharmacies');
-  await page.route('**/me', route => route.abort());
+  const failRequests = await holdRequests(page, /^\/me$/);
   await signInWithCode(page, email);
+  await expect(
+    page.getByRole('progressbar', { name: 'Yükleniyor' }),
+  ).toBeVisible();
+  await saveScreenshot(page, 'account-loading');
+  failRequests();
   await expect(findText(page, 'Yüklenemedi')).toBeVisible();
   await saveLoadedScreenshots(page, 'account-failed');
 

@@ -7,6 +7,8 @@ const {
 } = require('../support/fixtures');
 const { openOffer, searchOffers } = require('../support/offers');
 const {
+  holdRequests,
+  saveFallbackScreenshots,
   saveLoadedScreenshots,
   saveQueryStateScreenshots,
   saveScreenshot,
@@ -90,9 +92,15 @@ test('product picker', async ({ openApp }) => {
   await openTab(page, 'Satış');
   await pressButton(page, 'Yeni ilan');
   await pressButton(page, 'Katalogda ara');
-  await page.getByRole('searchbox').last().fill('tablet');
+  const searchField = page.getByRole('searchbox').last();
+  await saveFallbackScreenshots(page, 'product-picker', /^\/products$/, () =>
+    searchField.fill('tablet'),
+  );
   await expect(page.getByRole('dialog')).toContainText('Vitanova');
   await saveLoadedScreenshots(page, 'product-picker');
+  await searchField.fill('bulunmayan');
+  await expect(findText(page, 'böyle bir ürün bulunamadı')).toBeVisible();
+  await saveScreenshot(page, 'product-picker-empty');
 });
 
 test('search', async ({ openApp }) => {
@@ -103,6 +111,9 @@ test('search', async ({ openApp }) => {
 
   await page.getByRole('searchbox').fill('vitnova');
   await page.keyboard.press('Enter');
+  await pressButton(page, /^Şehir/);
+  await saveLoadedScreenshots(page, 'search-cities');
+  await closeSheet(page);
   await pressButton(page, /^İndirim/);
   await page.getByRole('radio', { name: 'En az %15' }).click();
   await expect(findText(page, 'Benzer yazımla')).toBeVisible();
@@ -139,7 +150,12 @@ test('offer and seller', async ({ openApp }) => {
 
   await page.getByRole('textbox', { name: 'Adet' }).fill('49');
   await saveLoadedScreenshots(page, 'offer-hint');
-  await pressButton(page, 'Karşılaştır');
+  await saveFallbackScreenshots(
+    page,
+    'offer-comparison',
+    /^\/products\/.+\/offers$/,
+    () => pressButton(page, 'Karşılaştır'),
+  );
   await saveLoadedScreenshots(page, 'offer-comparison');
   await closeSheet(page);
 
@@ -148,6 +164,60 @@ test('offer and seller', async ({ openApp }) => {
   );
   await page.getByRole('tab', { name: 'Değerlendirmeler' }).click();
   await saveLoadedScreenshots(page, 'seller-ratings');
+});
+
+test('a removed offer and a removed seller', async ({ openApp }) => {
+  const { offer, seller } = await createComparedOffers(
+    'Nerola Çinko 30 Tablet',
+  );
+  const page = await openApp(BUYER_EMAIL);
+  await searchOffers(page, offer.product.name);
+  await pressButton(page, /Nerola.*İzmir/);
+  await expect(findText(page, 'Liman Eczanesi')).toBeVisible();
+  const sendAsStaff = await createApiClient('staff@raftan.example');
+  await sendAsStaff('POST', `/staff/members/${seller.member_id}/suspend`, {
+    reason: 'Ruhsatın süresi dolmuş.',
+  });
+  await pressButton(page, /Liman Eczanesi/);
+  await expect(findText(page, 'şu anda satış yapmıyor')).toBeVisible();
+  await saveLoadedScreenshots(page, 'seller-removed');
+
+  await pressButton(page, 'Geri');
+  await pressButton(page, 'Geri');
+  await pressButton(page, /Nerola.*İzmir/);
+  await expect(findText(page, 'artık yayında değil')).toBeVisible();
+  await saveLoadedScreenshots(page, 'offer-removed');
+});
+
+test('offline without a cached offer', async ({ openApp }) => {
+  const page = await openApp(BUYER_EMAIL);
+  await expect(findText(page, 'Yeni ilanlar')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /SKT/ }).first().click();
+  await expect(findText(page, 'İnternet bağlantısı yok')).toBeVisible();
+  await saveLoadedScreenshots(page, 'offer-offline-uncached');
+});
+
+test('a next page that fails', async ({ openApp }) => {
+  const page = await openApp(BUYER_EMAIL);
+  await pressButton(page, 'Ürün adı veya barkod');
+  await expect(
+    page.getByRole('button', { name: /SKT.*₺/ }).first(),
+  ).toBeVisible();
+  const failRequests = await holdRequests(page, /^\/offers$/);
+  const spinner = page.getByRole('progressbar');
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(spinner).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await saveScreenshot(page, 'search-next-page-loading', spinner);
+  failRequests();
+  await saveScreenshot(
+    page,
+    'search-next-page-failed',
+    page.getByRole('button', { name: 'Yeniden dene' }),
+  );
 });
 
 test('own offer with a long name, then sold out', async ({ openApp }) => {
@@ -196,6 +266,9 @@ test('browsing in English', async ({ openApp }) => {
   await openOffer(page, offer.product.name);
   await page.getByRole('textbox', { name: 'Quantity' }).fill('9');
   await saveScreenshot(page, 'offer-en');
+  await pressButton(page, 'Compare');
+  await saveLoadedScreenshots(page, 'offer-comparison-en');
+  await pressTopButton(page, 'Close');
   await pressButton(page, /Liman Eczanesi/);
   await expect(findText(page, 'Active offers')).toBeVisible();
   await saveScreenshot(page, 'seller-en');
@@ -205,4 +278,6 @@ test('browsing in English', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await saveScreenshot(page, 'search-en');
+  await pressButton(page, 'Filters');
+  await saveLoadedScreenshots(page, 'search-filters-en');
 });

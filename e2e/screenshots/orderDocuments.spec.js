@@ -28,9 +28,12 @@ test('order documents', async ({ openApp }) => {
   await pickInvoiceFile(page, { ...INVOICE_FILE, buffer: Buffer.from('text') });
   await expect(page.getByRole('alert')).toBeVisible();
   await saveLoadedScreenshots(page, 'invoice-sheet-invalid');
-  await pickInvoiceFile(page);
+  await pickInvoiceFile(page, {
+    ...INVOICE_FILE,
+    name: 'e_arsiv_fatura_KRD2027000002041.pdf',
+  });
   await expect(findText(page, 'Başka seç')).toBeVisible();
-  await saveScreenshot(page, 'invoice-sheet');
+  await saveLoadedScreenshots(page, 'invoice-sheet');
   await pressButton(page, 'Alıcıya gönder');
   await saveLoadedScreenshots(
     page,

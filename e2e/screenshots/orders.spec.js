@@ -13,10 +13,13 @@ const {
   passShippingDeadline,
 } = require('../support/orderScreens');
 const {
+  saveFallbackScreenshots,
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
+  saveRefreshFailureScreenshot,
   saveScreenshot,
+  saveSubmissionScreenshots,
 } = require('../support/screenshots');
 const { callControl } = require('../support/server');
 
@@ -30,6 +33,7 @@ const STATUSES = [
   'cancelled',
   'awaiting_payment',
 ];
+const ORDER_PATH = /^\/orders\/[^/]+$/;
 const LONG_NAME =
   'Dermalis Hassas ve Atopiye Eğilimli Ciltler İçin Parfümsüz Yoğun Nemlendirici Onarıcı Yüz ve Vücut Bakım Kremi Aile Boyu Pompalı Şişe Avantaj Paketi 2 x 400 ml';
 
@@ -83,7 +87,7 @@ test('orders in every status', async ({ openApp }) => {
   await saveQueryStateScreenshots(
     buyerPage,
     'order-buying-unpaid',
-    /^\/orders\/.+/,
+    ORDER_PATH,
     () => openFromList(buyerPage, unpaidOrder),
   );
   await pressButton(buyerPage, 'Geri');
@@ -99,6 +103,15 @@ test('orders in every status', async ({ openApp }) => {
   await saveLoadedScreenshots(sellerPage, 'orders-filtered');
 });
 
+test('no order in a status', async ({ openApp }) => {
+  const { buyer } = await callControl('/orders', { status: 'paid' });
+  const page = await openApp(buyer.email);
+  await openTab(page, 'Siparişler');
+  await page.getByRole('radio', { name: 'Kargoda' }).click();
+  await expect(findText(page, 'durumunda sipariş yok')).toBeVisible();
+  await saveScreenshot(page, 'orders-no-matches');
+});
+
 test('shipping and cancelling', async ({ openApp }) => {
   const createOrder = await createTradingPair();
   const page = await openSale(openApp, await createOrder('paid'));
@@ -106,7 +119,12 @@ test('shipping and cancelling', async ({ openApp }) => {
   await saveScreenshot(page, 'order-cancel');
   await pressButton(page, 'Vazgeç');
 
-  await pressButton(page, 'Kargoya ver');
+  await saveFallbackScreenshots(
+    page,
+    'order-shipment-quotes',
+    /shipment-quotes$/,
+    () => pressButton(page, 'Kargoya ver'),
+  );
   await saveLoadedScreenshots(page, 'order-shipment');
   await callControl('/faults', {
     operation: 'create_shipment',
@@ -139,6 +157,13 @@ test('a partial dispute, then the rating', async ({ openApp }) => {
   await buyerPage.getByLabel('Açıklama').fill('Bir şişe kırık geldi.');
   await saveLoadedScreenshots(buyerPage, 'report-problem');
   await saveOfflineScreenshot(buyerPage, 'report-problem');
+  await saveRefreshFailureScreenshot(buyerPage, 'report-problem', ORDER_PATH);
+  await saveSubmissionScreenshots(
+    buyerPage,
+    'report-problem',
+    /dispute$/,
+    'Bildirimi gönder',
+  );
   const photo = await buyerPage.screenshot({ type: 'jpeg' });
   const fileChooser = buyerPage.waitForEvent('filechooser');
   await pressButton(buyerPage, 'Galeri');
@@ -153,6 +178,13 @@ test('a partial dispute, then the rating', async ({ openApp }) => {
   await sellerPage.getByLabel('Yanıtınız').fill('Koliyi sağlam teslim ettik.');
   await saveLoadedScreenshots(sellerPage, 'answer-dispute');
   await saveOfflineScreenshot(sellerPage, 'answer-dispute');
+  await saveRefreshFailureScreenshot(sellerPage, 'answer-dispute', ORDER_PATH);
+  await saveSubmissionScreenshots(
+    sellerPage,
+    'answer-dispute',
+    /dispute\/answer$/,
+    'Yanıtı gönder',
+  );
   await pressButton(sellerPage, 'Yanıtı gönder');
   await expect(findText(sellerPage, 'Satıcının yanıtı')).toBeVisible();
   await pressButton(sellerPage, 'Talebi kabul et');

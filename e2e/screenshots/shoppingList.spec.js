@@ -11,6 +11,7 @@ const {
   createUnpaidOrder,
 } = require('../support/orders');
 const {
+  saveFallbackScreenshots,
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
@@ -106,6 +107,18 @@ test('empty list, scanning and pasting', async ({ openApp }) => {
   await saveLoadedScreenshots(page, 'shopping-list-paste-invalid');
   await reviewPastedText(page, 'Ürünler', 'Ürünleri bul');
   await saveLoadedScreenshots(page, 'shopping-list-review');
+});
+
+test('no past order to add', async ({ openApp }) => {
+  const page = await openApp((await createBuyer('tr')).email);
+  await pressButton(page, 'Eksik listesi');
+  await saveFallbackScreenshots(
+    page,
+    'shopping-list-orders',
+    /^\/orders$/,
+    () => pressButton(page, 'Siparişten'),
+  );
+  await saveLoadedScreenshots(page, 'shopping-list-orders-empty');
 });
 
 test('English, with a cart and too little stock', async ({ openApp }) => {

@@ -3,6 +3,7 @@ const {
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveScreenshot,
+  saveSubmissionScreenshots,
 } = require('../support/screenshots');
 
 test('sign-in in Turkish', async ({ openApp }) => {
@@ -26,6 +27,17 @@ test('sign-in in Turkish', async ({ openApp }) => {
   await page.getByLabel('6 haneli kod').fill('123456');
   await expect(page.getByText('Kod hatalı')).toBeVisible();
   await saveScreenshot(page, 'sign-in-code-invalid');
+});
+
+test('a code that cannot be sent', async ({ openApp }) => {
+  const page = await openApp();
+  await page.getByLabel('E-posta').fill('ayse@raftan.example');
+  await saveSubmissionScreenshots(
+    page,
+    'welcome',
+    /request-code$/,
+    'Giriş kodu gönder',
+  );
 });
 
 test('sign-in in English', async ({ openApp }) => {

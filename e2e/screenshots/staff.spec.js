@@ -6,12 +6,13 @@ const {
   test,
 } = require('../support/fixtures');
 const {
+  saveFallbackScreenshots,
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
   saveScreenshot,
 } = require('../support/screenshots');
-const { callControl } = require('../support/server');
+const { callControl, createApiClient } = require('../support/server');
 const { expandItem, openConsole } = require('../support/staff');
 
 const LONG_PRODUCT_NAME =
@@ -98,6 +99,9 @@ test('flags and decision sheets', async ({ openApp }) => {
   await saveSheetScreenshots(page, 'Tam iade', 'staff-refund');
   await saveSheetScreenshots(page, 'Satıcıya öde', 'staff-release');
 
+  await openTab(page, /^IBAN/);
+  await saveSheetScreenshots(page, 'Reddet', 'staff-reject-iban');
+
   await openTab(page, /^Destek/);
   await saveLoadedScreenshots(page, 'staff-support');
 
@@ -141,9 +145,20 @@ test('look-up', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Ürünler', exact: true }).click();
   await expect(findText(page, 'Bir ürün arayın')).toBeVisible();
   await saveScreenshot(page, 'staff-product-lookup-empty');
-  await page.getByRole('searchbox').fill('dermalis krem');
+  await saveFallbackScreenshots(
+    page,
+    'staff-product-lookup',
+    /^\/staff\/products$/,
+    () => page.getByRole('searchbox').fill('dermalis krem'),
+  );
   await expandItem(page, LONG_PRODUCT_NAME);
   await saveLoadedScreenshots(page, 'staff-product-lookup');
+  await pressButton(page, 'Bilgileri düzelt');
+  await saveLoadedScreenshots(page, 'staff-correct-product-long-name');
+  await page.getByRole('textbox', { name: 'Ürün adı' }).clear();
+  await pressButton(page, 'Kaydet');
+  await expect(findText(page, 'Ürün adını yazın')).toBeVisible();
+  await saveScreenshot(page, 'staff-correct-product-invalid');
 });
 
 test('a change of pharmacy details', async ({ openApp }) => {
@@ -173,6 +188,40 @@ test('a change of pharmacy details', async ({ openApp }) => {
   await pressButton(page, 'Kaydet');
   await findText(page, 'Açık adres:').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'staff-member-corrected');
+});
+
+test('details that another agent changed', async ({ openApp }) => {
+  const { member_id: memberId } = await callControl('/pharmacies', {
+    name: 'Poyraz Eczanesi',
+    member__email: 'mehmet.abdurrahmanoglu@poyraz.eczanesi.example',
+  });
+  const page = await openConsole(openApp);
+  await pressButton(page, 'Üye veya ürün ara');
+  await openMember(page, 'poyraz', 'Poyraz Eczanesi');
+  await saveLoadedScreenshots(
+    page,
+    'staff-member-long-email',
+    findText(page, 'abdurrahmanoglu'),
+  );
+  await pressButton(page, 'Düzenle');
+  await page.getByLabel('Telefon', { exact: true }).fill('0555 000 00 43');
+  await page.getByLabel('Gerekçe').fill('Numara değişti.');
+
+  const sendAsStaff = await createApiClient('staff@raftan.example');
+  const memberPath = `/staff/members/${memberId}`;
+  const { record, version } = await sendAsStaff('GET', memberPath);
+  const { name, phone, city, district } = record.pharmacy;
+  await sendAsStaff('PUT', `${memberPath}/pharmacy`, {
+    name,
+    phone,
+    city,
+    district,
+    address: 'Örnek Mahallesi, Fener Sokak No: 3',
+    reason: 'Eczane taşındı.',
+    version,
+  });
+  await expect(findText(page, 'başka bir yetkili')).toBeVisible();
+  await saveLoadedScreenshots(page, 'staff-correct-pharmacy-conflict');
 });
 
 test('the console in English', async ({ openApp }) => {

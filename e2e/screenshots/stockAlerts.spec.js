@@ -67,6 +67,8 @@ test('stock alerts in English', async ({ openApp }) => {
   const page = await openApp(email, { language: 'en' });
   await openAlerts(page);
   await saveLoadedScreenshots(page, 'stock-alerts-en');
+  await pressButton(page, 'Edit or remove the alert');
+  await saveLoadedScreenshots(page, 'stock-alert-sheet-en');
 });
 
 test('no stock alerts', async ({ openApp }) => {

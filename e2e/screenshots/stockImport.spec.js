@@ -67,7 +67,7 @@ test('stock import', async ({ openApp }) => {
   );
 
   await pressButton(page, 'Sütunlar');
-  await saveScreenshot(page, 'import-columns');
+  await saveLoadedScreenshots(page, 'import-columns');
   await closeSheet(page);
   await pressButton(page, 'Değiştir');
   await page.getByRole('switch').click();
@@ -85,7 +85,7 @@ test('stock import', async ({ openApp }) => {
   await pressButton(page, /ilanı yayınla/);
   await selectOption(page, 'Kategori', 'Cilt bakımı');
   await selectOption(page, 'KDV oranı', '%20');
-  await saveScreenshot(page, 'import-publish');
+  await saveLoadedScreenshots(page, 'import-publish');
   await pressSheetButton(page, 'Yayınla');
   await expect(findText(page, 'ilan kaydedildi')).toBeVisible();
   await saveLoadedScreenshots(page, 'import-result');
@@ -105,4 +105,9 @@ test('stock import in English', async ({ openApp }) => {
   await closeSheet(page);
   await pressButton(page, /Publish \d+ listings/);
   await saveScreenshot(page, 'import-publish-en');
+  await selectOption(page, 'Category', 'Skin care');
+  await selectOption(page, 'VAT rate', '20%');
+  await pressSheetButton(page, 'Publish');
+  await expect(findText(page, 'listings saved')).toBeVisible();
+  await saveScreenshot(page, 'import-result-en');
 });

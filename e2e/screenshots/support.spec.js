@@ -6,6 +6,7 @@ const {
   test,
 } = require('../support/fixtures');
 const {
+  saveFallbackScreenshots,
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
@@ -113,6 +114,14 @@ test('empty support and notification lists', async ({ openApp }) => {
   await openTab(page, 'Destek');
   await expect(findText(page, 'Nasıl yardımcı olabiliriz?')).toBeVisible();
   await saveScreenshot(page, 'threads-empty');
+  await page.getByRole('button', { name: 'Yeni talep' }).first().click();
+  await saveFallbackScreenshots(
+    page,
+    'new-thread-order-picker',
+    /^\/orders$/,
+    () => pressButton(page, 'Sipariş ekle'),
+  );
+  await saveLoadedScreenshots(page, 'new-thread-order-picker-empty');
 });
 
 test('support and notifications in English', async ({ openApp }) => {

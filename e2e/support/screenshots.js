@@ -1,5 +1,6 @@
 const { expect } = require('@playwright/test');
 const { API_URL } = require('./environment');
+const { findText } = require('./fixtures');
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const LARGE_TEXT_SCALE = 1.3;
@@ -22,6 +23,9 @@ const saveScreenshot = async (page, name, anchor) => {
     animations: 'disabled',
   });
 };
+
+const findRetryButton = page =>
+  page.getByRole('button', { name: 'Yeniden dene' }).first();
 
 const waitUntilLoaded = page =>
   expect(
@@ -62,6 +66,41 @@ const saveLoadedScreenshots = async (page, name, anchor) => {
 };
 
 /**
+ * Holds the API requests whose path matches `pathPattern`. Returns a function that answers them,
+ * and later ones, with a server error.
+ */
+const holdRequests = async (page, pathPattern) => {
+  let failRequests;
+  const failed = new Promise(resolve => {
+    failRequests = resolve;
+  });
+  await page.route(
+    url => url.origin === API_URL && pathPattern.test(url.pathname),
+    async route => {
+      await failed;
+      await route.fulfill({ status: 500, json: ERROR_BODY });
+    },
+  );
+  return failRequests;
+};
+
+/** Saves the loading and failed states of the query that `startQuery` starts, and retries it. */
+const saveFallbackScreenshots = async (page, name, pathPattern, startQuery) => {
+  const failRequests = await holdRequests(page, pathPattern);
+  await startQuery();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await saveScreenshot(page, `${name}-loading`);
+
+  failRequests();
+  const retryButton = findRetryButton(page);
+  await expect(retryButton).toBeVisible();
+  await saveScreenshot(page, `${name}-failed`);
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await retryButton.click();
+};
+
+/**
  * Saves a screen's loading, failed, loaded and offline states. `openScreen` navigates to the screen
  * for the first time, and `pathPattern` matches the API path that it loads.
  */
@@ -71,47 +110,65 @@ const saveQueryStateScreenshots = async (
   pathPattern,
   openScreen,
 ) => {
-  const isScreenRequest = url =>
-    url.origin === API_URL && pathPattern.test(url.pathname);
-  let releaseRequests;
-  const released = new Promise(resolve => {
-    releaseRequests = resolve;
-  });
-  await page.route(isScreenRequest, async route => {
-    await released;
-    await route.fulfill({ status: 500, json: ERROR_BODY });
-  });
-
-  await openScreen();
-  await expect(page.getByRole('progressbar').first()).toBeVisible();
-  await saveScreenshot(page, `${name}-loading`);
-
-  releaseRequests();
-  const retryButton = page
-    .getByRole('button', { name: 'Yeniden dene' })
-    .first();
-  await expect(retryButton).toBeVisible();
-  await saveScreenshot(page, `${name}-failed`);
-
-  await page.unrouteAll({ behavior: 'wait' });
-  await retryButton.click();
+  await saveFallbackScreenshots(page, name, pathPattern, openScreen);
   await saveLoadedScreenshots(page, name);
   await saveOfflineScreenshot(page, name);
 };
 
+/** Presses `buttonName`, and saves the screen while its request is pending and after it failed. */
+const saveSubmissionScreenshots = async (
+  page,
+  name,
+  pathPattern,
+  buttonName,
+) => {
+  const failRequests = await holdRequests(page, pathPattern);
+  const button = page.getByRole('button', { name: buttonName }).last();
+  await button.click();
+  await expect(button).toHaveAttribute('aria-busy', 'true');
+  await saveScreenshot(page, `${name}-submitting`);
+
+  failRequests();
+  const error = page.getByText(ERROR_BODY.message).first();
+  await expect(error).toBeInViewport({ ratio: 1 });
+  await saveScreenshot(page, `${name}-submit-failed`);
+  await page.unrouteAll({ behavior: 'wait' });
+};
+
+const waitForOfflineBanner = page =>
+  expect(findText(page, 'Çevrimdışısınız').first()).toBeVisible();
+
 const saveOfflineScreenshot = async (page, name) => {
   await page.context().setOffline(true);
-  await expect(
-    page.getByText('Çevrimdışısınız').filter({ visible: true }).first(),
-  ).toBeVisible();
+  await waitForOfflineBanner(page);
   await saveScreenshot(page, `${name}-offline`);
   await page.context().setOffline(false);
 };
 
+/** Saves a loaded screen whose data fails to refresh when the network returns. */
+const saveRefreshFailureScreenshot = async (page, name, pathPattern) => {
+  const failRequests = await holdRequests(page, pathPattern);
+  failRequests();
+  await page.context().setOffline(true);
+  await waitForOfflineBanner(page);
+  await page.context().setOffline(false);
+  const error = findText(page, ERROR_BODY.message).last();
+  await expect(error).toBeVisible();
+  await saveScreenshot(page, `${name}-refresh-failed`, error);
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await findRetryButton(page).click();
+  await expect(findRetryButton(page)).toBeHidden();
+};
+
 module.exports = {
+  holdRequests,
+  saveFallbackScreenshots,
   saveLoadedScreenshots,
   saveOfflineScreenshot,
   saveQueryStateScreenshots,
+  saveRefreshFailureScreenshot,
   saveScreenshot,
+  saveSubmissionScreenshots,
   waitUntilLoaded,
 };
