@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import httpClient from './httpClient';
 
 const SEARCH_LIFETIME_MS = 5 * 60 * 1000;
@@ -10,6 +10,10 @@ const fetchProducts = async (text, signal) =>
 /** Resolves to the catalog product with `gtin`, or null. */
 export const fetchProductByGtin = async gtin =>
   (await fetchProducts(gtin))[0] ?? null;
+
+/** `mutate(gtin)` resolves to the catalog product, or null. */
+export const useProductLookup = meta =>
+  useMutation({ mutationFn: fetchProductByGtin, meta });
 
 export const useProductSearchQuery = text =>
   useQuery({

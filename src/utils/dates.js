@@ -45,3 +45,7 @@ export const formatDate = (value, patternName, language) =>
 /** Returns 0 for today in Istanbul, 1 for tomorrow and -1 for yesterday. */
 export const countDaysUntil = value =>
   differenceInCalendarDays(toIstanbulDate(value), getIstanbulNow());
+
+/** 95 becomes "1:35". */
+export const formatCountdown = seconds =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

@@ -15,8 +15,8 @@ import useFormatters from '../../../hooks/useFormatters';
 import useIsOnline from '../../../hooks/useIsOnline';
 import useUnsavedQuantity from '../../../hooks/useUnsavedQuantity';
 import { MIN_TOUCH_SIZE, spacing } from '../../../styles/theme';
+import { MAX_QTY } from '../../../utils/fieldSchemas';
 import { getUnitPrice } from '../../../utils/pricing';
-import { MAX_QTY } from '../listings/editor/fieldSchemas';
 import LineChangeNotice from './LineChangeNotice';
 import { needsReview } from './lineChanges';
 

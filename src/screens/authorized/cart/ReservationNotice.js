@@ -3,9 +3,7 @@ import Notice from '../../../components/view/Notice';
 import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import useSecondsUntil from '../../../hooks/useSecondsUntil';
-
-export const formatCountdown = seconds =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+import { formatCountdown } from '../../../utils/dates';
 
 /** The countdown only informs: the server decides when a reservation ends. */
 const ReservationNotice = ({ expiresAt }) => {

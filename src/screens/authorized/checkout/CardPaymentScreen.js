@@ -9,7 +9,7 @@ import Typography from '../../../components/view/Typography';
 import { useDeviceAdapters } from '../../../device/DeviceAdaptersContext';
 import useSecondsUntil from '../../../hooks/useSecondsUntil';
 import { palette, spacing } from '../../../styles/theme';
-import { formatCountdown } from '../cart/ReservationNotice';
+import { formatCountdown } from '../../../utils/dates';
 import { isAwaitingCard } from './checkoutState';
 import useCheckoutResult from './useCheckoutResult';
 

@@ -5,7 +5,7 @@ import Column from '../../../components/view/Column';
 import IconButton from '../../../components/view/IconButton';
 import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
-import { MAX_QTY } from '../listings/editor/fieldSchemas';
+import { MAX_QTY } from '../../../utils/fieldSchemas';
 
 /** A product and its quantity stepper. `onRemove` adds a remove button. */
 const ProductQuantity = ({ product, qty, disabled, onChange, onRemove }) => {

@@ -15,7 +15,7 @@ import { showSuccessToast } from '../../../components/view/ToastHost';
 import Typography from '../../../components/view/Typography';
 import useFormatters from '../../../hooks/useFormatters';
 import useValidatedForm from '../../../hooks/useValidatedForm';
-import { createPriceSchema, parseKurus } from '../listings/editor/fieldSchemas';
+import { createPriceSchema, parseKurus } from '../../../utils/fieldSchemas';
 import PriceField from '../listings/editor/PriceField';
 import useRequestNotificationPermission from '../notifications/useRequestNotificationPermission';
 

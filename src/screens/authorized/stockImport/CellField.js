@@ -5,7 +5,7 @@ import FilterChip from '../../../components/view/FilterChip';
 import Row from '../../../components/view/Row';
 import useFormatters from '../../../hooks/useFormatters';
 import { parseExpiry } from '../../../utils/expiryInput';
-import { parseKurus } from '../listings/editor/fieldSchemas';
+import { parseKurus } from '../../../utils/fieldSchemas';
 
 const MAX_CELL_LENGTH = 200;
 

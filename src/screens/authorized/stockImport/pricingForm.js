@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import {
-  createStepsSchema,
-  DEFAULT_STEP_VALUES,
-  formatStep,
-  parseStep,
-} from '../listings/editor/expirySteps';
-import {
   createIntegerSchema,
   createReporter,
   isAtMost,
   isBelow,
   MAX_QTY,
   parseInteger,
-} from '../listings/editor/fieldSchemas';
+} from '../../../utils/fieldSchemas';
+import {
+  createStepsSchema,
+  DEFAULT_STEP_VALUES,
+  formatStep,
+  parseStep,
+} from '../listings/editor/expirySteps';
 
 const MAX_DISCOUNT_PERCENT = 90;
 const DEFAULT_MIN_PRICE_PERCENT = 50;

@@ -1,14 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { fetchProductByGtin } from '../../../../api/products';
+import { useProductLookup } from '../../../../api/products';
 import { INLINE_ERROR } from '../../../../api/queries';
 import FormTextField from '../../../../components/form/FormTextField';
 import SelectField from '../../../../components/form/SelectField';
 import { PRODUCT_CATEGORIES } from '../../../../components/icons/PackageIllustration';
-import BottomSheet from '../../../../components/modals/BottomSheet';
-import ActionButton from '../../../../components/view/ActionButton';
+import ConfirmationSheet from '../../../../components/modals/ConfirmationSheet';
 import Row from '../../../../components/view/Row';
 import Typography from '../../../../components/view/Typography';
 import useFormatters from '../../../../hooks/useFormatters';
@@ -44,10 +42,7 @@ const NewProductSheet = ({ searchText, onSelect, onClose }) => {
     form: null,
     vat_percent: null,
   });
-  const lookup = useMutation({
-    mutationFn: fetchProductByGtin,
-    meta: INLINE_ERROR,
-  });
+  const lookup = useProductLookup(INLINE_ERROR);
 
   const handleSubmit = form.handleSubmit(newProduct =>
     lookup.mutate(newProduct.gtin, {
@@ -81,29 +76,22 @@ const NewProductSheet = ({ searchText, onSelect, onClose }) => {
   );
 
   return (
-    <BottomSheet
+    <ConfirmationSheet
       title={t('listings.newProduct.title')}
+      message={t('listings.newProduct.message')}
+      confirmLabel={t('listings.newProduct.submit')}
+      cancelButton={false}
+      mutation={lookup}
+      hasUnsavedInput={form.formState.isDirty}
+      onConfirm={handleSubmit}
       onClose={onClose}
-      error={lookup.error}
-      footer={
-        <ActionButton
-          requiresNetwork
-          label={t('listings.newProduct.submit')}
-          isLoading={lookup.isPending}
-          onPress={handleSubmit}
-        />
-      }
     >
-      <Typography color="foregroundMuted">
-        {t('listings.newProduct.message')}
-      </Typography>
       <FormTextField
         control={form.control}
         name="gtin"
         label={t('listings.newProduct.fields.gtin')}
         inputMode="numeric"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('name')}
+        {...form.getNextFieldProps('name')}
       />
       <FormTextField
         wrapsText
@@ -130,7 +118,7 @@ const NewProductSheet = ({ searchText, onSelect, onClose }) => {
       <Typography variant="caption" color="foregroundMuted">
         {t('listings.product.prohibited')}
       </Typography>
-    </BottomSheet>
+    </ConfirmationSheet>
   );
 };
 

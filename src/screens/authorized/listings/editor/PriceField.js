@@ -1,5 +1,5 @@
 import useFormatters from '../../../../hooks/useFormatters';
-import { parseKurus } from './fieldSchemas';
+import { parseKurus } from '../../../../utils/fieldSchemas';
 import FormattingField from './FormattingField';
 
 const PriceField = props => {

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { fetchProductByGtin } from '../../../../api/products';
+import { useProductLookup } from '../../../../api/products';
 import FieldMessage from '../../../../components/form/FieldMessage';
 import ProductPickerSheet from '../../../../components/modals/ProductPickerSheet';
 import ScannerModal from '../../../../components/modals/ScannerModal';
@@ -27,7 +26,7 @@ const ProductField = ({ form, shouldScan }) => {
   });
   const [modal, setModal] = useState(shouldScan ? 'scanner' : null);
   const [newProductText, setNewProductText] = useState(null);
-  const lookup = useMutation({ mutationFn: fetchProductByGtin });
+  const lookup = useProductLookup();
   const dataMatrixGtin = useRef(null);
   const scannedProduct = lookup.data;
   const isRestricted = scannedProduct?.review_status === 'restricted';

@@ -76,6 +76,16 @@ test('an unknown barcode opens the new-product form with its digits', async () =
   );
 });
 
+test('closing the new-product form asks before it discards a typed name', async () => {
+  await scanBarcode('8699999000010', []);
+  await screen.findByLabelText('Ürün adı');
+  await typeText('Ürün adı', 'Dermalis Krem');
+
+  await pressButton('Kapat');
+
+  expect(screen.getByText('Değişiklikler silinsin mi?')).toBeOnTheScreen();
+});
+
 test('a box scanned from the product picker fills the batch', async () => {
   await scanBarcode('8699999000010', [buildCatalogProduct()]);
   await screen.findByRole('button', { name: 'Değiştir' });

@@ -4,7 +4,7 @@ import {
   createReporter,
   isAtMost,
   parseInteger,
-} from './fieldSchemas';
+} from '../../../../utils/fieldSchemas';
 
 export const MAX_STEP_COUNT = 4;
 

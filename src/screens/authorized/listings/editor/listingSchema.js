@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { countDaysUntil } from '../../../../utils/dates';
 import { parseExpiry } from '../../../../utils/expiryInput';
-import { createStepsSchema } from './expirySteps';
 import {
   createIntegerSchema,
   createPriceSchema,
@@ -10,7 +9,8 @@ import {
   isAtMost,
   isBelow,
   MAX_QTY,
-} from './fieldSchemas';
+} from '../../../../utils/fieldSchemas';
+import { createStepsSchema } from './expirySteps';
 import { parseTerms } from './listingValues';
 
 const checkTiers = (t, terms, report) =>

@@ -1,7 +1,7 @@
 // Converts between a listing and the editor's values, whose names are the API's field paths.
 import { parseExpiry } from '../../../../utils/expiryInput';
+import { parseInteger, parseKurus } from '../../../../utils/fieldSchemas';
 import { DEFAULT_STEP_VALUES, formatStep, parseStep } from './expirySteps';
-import { parseInteger, parseKurus } from './fieldSchemas';
 
 export const EMPTY_TIER = { min_qty: '', unit_price_kurus: '' };
 

@@ -7,8 +7,8 @@ import ConfirmationSheet from '../../../../components/modals/ConfirmationSheet';
 import FilterChip from '../../../../components/view/FilterChip';
 import Row from '../../../../components/view/Row';
 import useFormatters from '../../../../hooks/useFormatters';
+import { parseInteger } from '../../../../utils/fieldSchemas';
 import { createIdempotencyKey } from '../../../../utils/text';
-import { parseInteger } from '../editor/fieldSchemas';
 
 const DIRECTIONS = {
   decrease: { sign: -1, maxPercent: 90, icon: 'arrow-down' },

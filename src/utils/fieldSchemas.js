@@ -1,6 +1,6 @@
 // Form values are the typed text. A schema names a problem; a `parse` function gives null for it.
 import { z } from 'zod';
-import { parsePrice } from '../../../../utils/priceInput';
+import { parsePrice } from './priceInput';
 
 const MAX_PRICE_KURUS = 100000000;
 
