@@ -8,8 +8,10 @@ import json
 import logging
 import time
 from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Any
 
+from flask import g
 from redis import Redis, RedisError
 from socketio import PubSubManager
 
@@ -33,17 +35,32 @@ class SocketManager(PubSubManager):
             health_check_interval=HEALTH_CHECK_INTERVAL_SECONDS,
         )
 
-    def _publish(self, data: dict[str, Any]) -> None:
-        with use_redis() as redis:
-            redis.publish(self.channel, json.dumps(data))
+    @contextmanager
+    def batch_messages(self) -> Iterator[None]:
+        """Publish what this application context emits inside the block as one Redis message."""
+        g.socket_message_batch = []
+        try:
+            yield
+        finally:
+            self.publish_messages(g.pop("socket_message_batch"))
 
-    def _listen(self) -> Iterator[bytes]:
+    def publish_messages(self, messages: list[dict[str, Any]]) -> None:
+        with use_redis() as redis:
+            redis.publish(self.channel, json.dumps(messages))
+
+    def _publish(self, data: dict[str, Any]) -> None:
+        if "socket_message_batch" in g:
+            g.socket_message_batch.append(data)
+        else:
+            self.publish_messages([data])
+
+    def _listen(self) -> Iterator[dict[str, Any]]:
         is_first_subscription = True
         while True:
             try:
                 for message in self.read_subscription():
                     if message["type"] == "message":
-                        yield message["data"]
+                        yield from json.loads(message["data"])
                     elif message["type"] == "subscribe" and not is_first_subscription:
                         self.close_sockets()
                     is_first_subscription = False
