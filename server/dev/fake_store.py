@@ -8,8 +8,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from sqlalchemy import Column, MetaData, Table, Text, bindparam, delete, select, update
+from sqlalchemy import Column, Executable, MetaData, Table, Text, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.schema import CreateSchema
 
 from raftan.database import create_database_engine
@@ -53,7 +54,7 @@ def bind_document(collection: str, key: object, body: Document | None = None) ->
 class FakeStore:
     def __init__(self, database_url: str) -> None:
         self.engine = create_database_engine(
-            database_url, isolation_level="AUTOCOMMIT", pool_pre_ping=True
+            database_url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
 
     def create_table(self) -> None:
@@ -61,25 +62,33 @@ class FakeStore:
             connection.execute(CreateSchema(SCHEMA_NAME, if_not_exists=True))
             documents.create(connection, checkfirst=True)
 
+    def run_statement(
+        self, statement: Executable, parameters: dict[str, Any], can_retry: bool = True
+    ) -> list[Document]:
+        """Return the bodies that `statement` yields. A lost connection is retried once."""
+        try:
+            with self.engine.connect() as connection:
+                result = connection.execute(statement, parameters)
+                return list(result.scalars()) if result.returns_rows else []
+        except DBAPIError as error:
+            if not (can_retry and error.connection_invalidated):
+                raise
+        return self.run_statement(statement, parameters, can_retry=False)
+
     def get_document(self, collection: str, key: object) -> Document | None:
-        with self.engine.connect() as connection:
-            return connection.scalar(GET_DOCUMENT, bind_document(collection, key))
+        return next(iter(self.run_statement(GET_DOCUMENT, bind_document(collection, key))), None)
 
     def list_documents(self, collection: str) -> list[Document]:
-        with self.engine.connect() as connection:
-            return list(connection.scalars(LIST_DOCUMENTS, {"collection_name": collection}))
+        return self.run_statement(LIST_DOCUMENTS, {"collection_name": collection})
 
     def put_document(self, collection: str, key: object, body: Document) -> None:
-        with self.engine.connect() as connection:
-            connection.execute(PUT_DOCUMENT, bind_document(collection, key, body))
+        self.run_statement(PUT_DOCUMENT, bind_document(collection, key, body))
 
     def update_document(self, collection: str, key: object, **changes: Any) -> None:
-        with self.engine.connect() as connection:
-            connection.execute(UPDATE_DOCUMENT, bind_document(collection, key, changes))
+        self.run_statement(UPDATE_DOCUMENT, bind_document(collection, key, changes))
 
     def pop_document(self, collection: str, key: object) -> Document | None:
-        with self.engine.connect() as connection:
-            return connection.scalar(POP_DOCUMENT, bind_document(collection, key))
+        return next(iter(self.run_statement(POP_DOCUMENT, bind_document(collection, key))), None)
 
     def schedule_fault(self, operation: str, fault: str) -> None:
         """Fail the next call of `operation` with "rejected", "unavailable" or "timeout"."""
