@@ -18,7 +18,7 @@ from sqlalchemy import (
 
 from raftan.auth.schemas import normalize_email
 from raftan.catalog.search import split_words
-from raftan.database import session
+from raftan.database import session, use_write_engine
 from raftan.models.members import Member, Pharmacy
 
 NATIONAL_PHONE_LENGTH = 10
@@ -31,8 +31,8 @@ READ_IN_INDEX_ORDER = select(func.set_config("enable_sort", "off", true()))
 def match_member(text: str) -> ColumnElement[bool]:
     """Match part of the pharmacy's name or the e-mail, or a whole licence, tax, phone or IBAN.
 
-    The statement that takes the condition must join Member and Pharmacy, have an index in its
-    sort order, and run in the same transaction.
+    The statement that takes the condition must join Member and Pharmacy, and have an index in its
+    sort order. The caller has no uncommitted change.
     """
     if not text:
         return true()
@@ -45,6 +45,8 @@ def match_member(text: str) -> ColumnElement[bool]:
     )
     member_ids = session.scalars(matches.limit(BROAD_MATCH_COUNT)).all()
     if len(member_ids) == BROAD_MATCH_COUNT:
+        # The setting lasts for one transaction, and the read engine opens none.
+        use_write_engine()
         session.execute(READ_IN_INDEX_ORDER)
         return has_pharmacy_match | has_email_match
     return Member.id == any_(literal(member_ids, ARRAY(Uuid)))
