@@ -79,7 +79,10 @@ def get_cart(buyer: Pharmacy) -> Cart:
     except GatewayError as error:
         logger.warning("no shipping fees for destination=%s: %r", buyer.city, error)
         shipping_fees = {}
-    open_checkout = session.scalar(OPEN_CHECKOUT_QUERY, {"buyer_id": buyer.id})
+    # An open checkout reserves at least one line.
+    open_checkout = None
+    if any(line.checkout_id for line in lines):
+        open_checkout = session.scalar(OPEN_CHECKOUT_QUERY, {"buyer_id": buyer.id})
     return Cart(group_by_seller(lines, buyer, shipping_fees), open_checkout)
 
 

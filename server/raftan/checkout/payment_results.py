@@ -5,14 +5,15 @@ from collections.abc import Mapping
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from raftan.app_context import get_gateways, get_settings
 from raftan.checkout import errors
-from raftan.checkout.status import lock_checkout, mark_paid, publish_checkout_change
+from raftan.checkout.status import mark_paid, publish_checkout_change
 from raftan.clock import get_current_time
-from raftan.database import get_one_or_404, session
-from raftan.errors import ApiError
+from raftan.database import session
+from raftan.errors import NOT_FOUND, ApiError
 from raftan.gateways.errors import GatewayError, GatewayRejectedError
 from raftan.gateways.payment import Payment, ProviderStatus
 from raftan.i18n import LocalizedText
@@ -26,6 +27,16 @@ logger = logging.getLogger(__name__)
 
 # A refused attempt counts, because a card page may let the buyer try another card.
 UNRESOLVED_STATUSES = (PaymentAttemptStatus.PENDING, PaymentAttemptStatus.FAILED)
+
+# A row that is not locked would come from the snapshot taken before the wait for the other lock.
+LOCK_ATTEMPT_AND_CHECKOUT = (
+    select(PaymentAttempt, Checkout)
+    .join(PaymentAttempt.checkout)
+    .where(PaymentAttempt.id == bindparam("attempt_id"))
+    .options(joinedload(Checkout.buyer, innerjoin=True))
+    .with_for_update(of=[Checkout, PaymentAttempt], key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 SURPLUS_PAYMENT_REFUNDED = NotificationType(
     NotificationTopic.ORDERS,
@@ -45,17 +56,18 @@ def handle_callback(body: bytes, headers: Mapping[str, str]) -> None:
 
     The error status of PROVIDER_UNAVAILABLE makes the provider repeat the callback.
     """
+    provider = get_gateways().payment
     try:
-        attempt_id = get_gateways().payment.parse_callback(body, headers)
+        attempt_id = provider.parse_callback(body, headers)
     except GatewayRejectedError as error:
         raise ApiError(errors.INVALID_SIGNATURE) from error
     except GatewayError as error:
         raise ApiError(errors.PROVIDER_UNAVAILABLE) from error
-    attempt = get_one_or_404(select(PaymentAttempt).where(PaymentAttempt.id == attempt_id))
     try:
-        sync_attempt(attempt)
+        payment = provider.get_payment(attempt_id)
     except GatewayError as error:
         raise ApiError(errors.PROVIDER_UNAVAILABLE) from error
+    apply_payment(attempt_id, payment)
 
 
 def sync_attempts(checkout_id: UUID, *statuses: PaymentAttemptStatus) -> None:
@@ -73,22 +85,26 @@ def sync_attempts(checkout_id: UUID, *statuses: PaymentAttemptStatus) -> None:
 
 
 def sync_attempt(attempt: PaymentAttempt) -> None:
-    """Ask the provider about `attempt`, apply the result and commit. Idempotent.
-
-    The callback, the app's polling and the jobs all come here. The caller holds no row lock.
-    """
+    """Ask the provider about `attempt`, and apply any change. The caller holds no row lock."""
     if attempt.status is PaymentAttemptStatus.SUCCEEDED:
         return
     # Returns the connection to the pool, which a slow provider would otherwise exhaust.
     session.commit()
     payment = get_gateways().payment.get_payment(attempt.id)
-    status = get_next_status(attempt, payment)
-    if status is attempt.status:
-        return
+    if get_next_status(attempt, payment) is not attempt.status:
+        apply_payment(attempt.id, payment)
 
-    # The checkout's row lock also guards its attempts.
-    checkout = lock_checkout(attempt.checkout_id)
-    session.refresh(attempt)
+
+def apply_payment(attempt_id: UUID, payment: Payment | None) -> None:
+    """Apply the provider's answer and commit. Idempotent.
+
+    The callback, the app's polling and the jobs all come here.
+    """
+    row = session.execute(LOCK_ATTEMPT_AND_CHECKOUT, {"attempt_id": attempt_id}).one_or_none()
+    if row is None:
+        raise ApiError(NOT_FOUND)
+    attempt, checkout = row
+    status = get_next_status(attempt, payment)
     if attempt.status not in (status, PaymentAttemptStatus.SUCCEEDED):
         attempt.status = status
         if payment and status is PaymentAttemptStatus.SUCCEEDED:

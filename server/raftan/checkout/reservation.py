@@ -3,7 +3,7 @@
 from dataclasses import asdict
 from datetime import timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
 
@@ -39,6 +39,9 @@ CART_SELLERS_QUERY = (
 )
 # Conflicts with the same idempotency key or an open checkout, and waits for one being created.
 INSERT_CHECKOUT = insert(Checkout).on_conflict_do_nothing().returning(Checkout)
+RESERVE_LINES = update(CartLine).where(
+    CartLine.id == any_(bindparam("line_ids", type_=ARRAY(Uuid)))
+)
 
 
 def create_checkout(buyer: Pharmacy, idempotency_key: str, total_kurus: int) -> CheckoutDetail:
@@ -93,8 +96,9 @@ def reserve_cart(checkout: Checkout, buyer: Pharmacy, shipping_fees: dict[str, i
     cart = Cart(group_by_seller(lines, buyer, shipping_fees))
     check_cart_unchanged(cart, checkout.total_kurus)
 
-    for line in lines:
-        line.checkout_id = checkout.id
+    session.connection().execute(
+        RESERVE_LINES, {"line_ids": [line.id for line in lines], "checkout_id": checkout.id}
+    )
     return [
         create_order(
             checkout,

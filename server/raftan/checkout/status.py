@@ -1,7 +1,6 @@
 """The two ends of an open checkout: paid and cancelled. Callers hold its row lock and commit."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.orm import joinedload
@@ -18,7 +17,6 @@ IS_OPEN = Checkout.status == CheckoutStatus.OPEN
 LOCK_CHECKOUTS = with_row_lock(
     select(Checkout).order_by(Checkout.id).options(joinedload(Checkout.buyer, innerjoin=True))
 )
-LOCK_CHECKOUT_BY_ID = LOCK_CHECKOUTS.where(Checkout.id == bindparam("checkout_id"))
 DELETE_RESERVED_LINES = delete(CartLine).where(CartLine.checkout_id == bindparam("checkout_id"))
 
 # Unpaid orders change only under their checkout's row lock, so the joined rows cannot be stale.
@@ -27,7 +25,6 @@ LOCK_UNPAID_ORDERS = with_row_lock(
     .where(Order.checkout_id == bindparam("checkout_id"))
     .order_by(Order.id)
     .options(
-        joinedload(Order.events),
         joinedload(Order.dispute),
         joinedload(Order.seller, innerjoin=True).joinedload(Pharmacy.member, innerjoin=True),
     )
@@ -40,15 +37,11 @@ def lock_checkouts(*conditions: ColumnElement[bool]) -> Sequence[Checkout]:
     return session.scalars(LOCK_CHECKOUTS.where(*conditions)).all()
 
 
-def lock_checkout(checkout_id: UUID) -> Checkout:
-    return session.scalars(LOCK_CHECKOUT_BY_ID, {"checkout_id": checkout_id}).one()
-
-
 def mark_paid(checkout: Checkout, payment_ref: str) -> None:
     checkout.status = CheckoutStatus.PAID
     parameters = {"checkout_id": checkout.id}
     session.connection().execute(DELETE_RESERVED_LINES, parameters)
-    orders = session.scalars(LOCK_UNPAID_ORDERS, parameters).unique().all()
+    orders = session.scalars(LOCK_UNPAID_ORDERS, parameters).all()
     for order in orders:
         order.payment_ref = payment_ref
         transition_order(order, OrderStatus.PAID, OrderActor.SYSTEM)

@@ -66,7 +66,7 @@ class Checkout(UuidModel):
     created_at: Mapped[CreatedAt]
     expires_at: Mapped[datetime]
 
-    buyer: Mapped[Pharmacy] = relationship()
+    buyer: Mapped[Pharmacy] = relationship(viewonly=True)
 
 
 class PaymentAttempt(UuidModel):
@@ -87,4 +87,4 @@ class PaymentAttempt(UuidModel):
     failure_reason: Mapped[str | None]
     created_at: Mapped[CreatedAt]
 
-    checkout: Mapped[Checkout] = relationship()
+    checkout: Mapped[Checkout] = relationship(viewonly=True)

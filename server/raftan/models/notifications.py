@@ -52,7 +52,7 @@ class Notification(UuidModel):
     email_due_at: Mapped[datetime | None]
     email_attempt_count: Mapped[int] = mapped_column(default=0)
 
-    member: Mapped[Member] = relationship()
+    member: Mapped[Member] = relationship(viewonly=True)
 
 
 class DevicePlatform(StrEnum):

@@ -99,13 +99,16 @@ class Order(UuidModel):
     confirm_reminder_at: Mapped[datetime | None]
     auto_confirm_at: Mapped[datetime | None]
 
-    checkout: Mapped[Checkout] = relationship()
-    buyer: Mapped[Pharmacy] = relationship(foreign_keys=[buyer_pharmacy_id])
-    seller: Mapped[Pharmacy] = relationship(foreign_keys=[seller_pharmacy_id])
+    # A flush inspects every relationship that is not `viewonly`, whether it changed or not.
+    checkout: Mapped[Checkout] = relationship(viewonly=True)
+    buyer: Mapped[Pharmacy] = relationship(foreign_keys=[buyer_pharmacy_id], viewonly=True)
+    seller: Mapped[Pharmacy] = relationship(foreign_keys=[seller_pharmacy_id], viewonly=True)
     lines: Mapped[list["OrderLine"]] = relationship(
-        order_by="(OrderLine.product_name, OrderLine.id)"
+        order_by="(OrderLine.product_name, OrderLine.id)", viewonly=True
     )
-    events: Mapped[list["OrderEvent"]] = relationship(order_by="OrderEvent.sequence_number")
+    events: Mapped[list["OrderEvent"]] = relationship(
+        order_by="OrderEvent.sequence_number", viewonly=True
+    )
     shipment: Mapped["Shipment | None"] = relationship(back_populates="order")
     dispute: Mapped["Dispute | None"] = relationship(back_populates="order")
     rating: Mapped["Rating | None"] = relationship(back_populates="order")

@@ -78,7 +78,9 @@ def transition_order(order: Order, status: OrderStatus, actor: OrderActor) -> No
     if not is_transition_allowed(order, status, actor):
         raise ApiError(ACTION_NOT_ALLOWED, details={"status": order.status})
     order.status = status
-    order.events.append(OrderEvent(status=status, actor=actor))
+    # Appending to `order.events` would load the timeline first.
+    session.add(OrderEvent(order_id=order.id, status=status, actor=actor))
+    session.expire(order, ["events"])
     EFFECTS_BY_STATUS[status](order, actor)
     publish_order_change(order)
 

@@ -126,6 +126,19 @@ def test_provider_is_asked_outside_a_transaction(client, checkout, gateways, mon
     assert transaction_states == [False]
 
 
+def test_callback_asks_the_provider_outside_a_transaction(checkout, gateways, monkeypatch):
+    transaction_states = []
+    monkeypatch.setattr(
+        gateways.payment,
+        "get_payment",
+        lambda _: transaction_states.append(session().in_transaction()),
+    )
+
+    send_callback(checkout)
+
+    assert transaction_states == [False]
+
+
 def test_refusal_shows_the_reason(client, refused_checkout):
     attempt = poll_checkout(client, refused_checkout).json["attempt"]
 
