@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import Any
 
+import psycopg
 from flask import Flask, g
 from marshmallow import Schema, fields
 from sqlalchemy.exc import OperationalError
@@ -135,6 +136,8 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(OperationalError, handle_database_error)
+    # COPY runs on the driver's cursor, whose errors SQLAlchemy does not wrap.
+    app.register_error_handler(psycopg.OperationalError, handle_database_error)
     app.register_error_handler(PoolTimeoutError, handle_database_error)
     # The JSON decoder raises RecursionError for a body that is nested too deeply.
     app.register_error_handler(RecursionError, lambda _: handle_api_error(ApiError(BAD_REQUEST)))

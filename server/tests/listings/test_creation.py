@@ -2,11 +2,14 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import func, select
 
 from dev.factories import OfferFactory, PharmacyFactory, ProductFactory
+from raftan.database import session
 from raftan.models.catalog import Product, ProductReviewStatus
 from raftan.models.members import MemberStatus
 from raftan.models.offers import Offer, OfferStatus
+from raftan.offers import insertion
 from tests.support.database import list_rows, run_concurrently
 from tests.support.listings import build_new_product, build_tiers, get_date_in
 
@@ -144,3 +147,18 @@ def test_suspended_member_cannot_list(create_client):
     pharmacy = PharmacyFactory(member__status=MemberStatus.SUSPENDED)
 
     assert create_client(pharmacy.member).post("/offers", json={}).status_code == 403
+
+
+def test_connection_lost_during_the_insert_gives_503(post_offer, monkeypatch):
+    insert_tiers = insertion.insert_tiers
+
+    def insert_tiers_without_connection(offers):
+        backend_id = session.scalar(select(func.pg_backend_pid()))
+        run_concurrently(
+            lambda: session.scalar(select(func.pg_terminate_backend(backend_id, 5000)))
+        )
+        insert_tiers(offers)
+
+    monkeypatch.setattr(insertion, "insert_tiers", insert_tiers_without_connection)
+
+    assert post_offer().status_code == 503
