@@ -6,7 +6,17 @@ from typing import Any, Generic, TypeVar
 
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import Schema, fields, validate
-from sqlalchemy import Select, SQLColumnExpression, String, Tuple, bindparam, cast, literal, tuple_
+from sqlalchemy import (
+    Integer,
+    Select,
+    SQLColumnExpression,
+    String,
+    Tuple,
+    bindparam,
+    cast,
+    literal,
+    tuple_,
+)
 
 from raftan.app_context import get_settings
 from raftan.database import session
@@ -17,6 +27,8 @@ Item = TypeVar("Item")
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+# One more than the page size. The extra row shows that another page follows.
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
 
 class PageQuerySchema(Schema):
@@ -72,9 +84,7 @@ class KeysetQuery(Generic[Item]):
         self.key = tuple_(*sort_key)
         self.descending = descending
         ordering = [column.desc() if descending else column.asc() for column in sort_key]
-        self.statement = (
-            statement.add_columns(*sort_key).order_by(*ordering).limit(bindparam("row_limit"))
-        )
+        self.statement = statement.add_columns(*sort_key).order_by(*ordering).limit(ROW_LIMIT)
 
     def load_page(self, cursor: str | None, limit: int, **parameters: object) -> Page[Item]:
         statement = self.statement

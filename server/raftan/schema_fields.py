@@ -35,12 +35,5 @@ class Text(fields.String):
         return unicodedata.normalize("NFC", text)
 
 
-class SerializedNested(fields.Nested):
-    """Documents a value that is already in the JSON form of its schema, and passes it through."""
-
-    def _serialize(self, value: Any, *_: Any, **__: Any) -> Any:  # type: ignore[override]
-        return value
-
-
 def create_enum_field(enum_type: type[Enum], **kwargs: Any) -> fields.Enum[Enum]:
     return fields.Enum(enum_type, by_value=fields.String, **kwargs)

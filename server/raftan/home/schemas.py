@@ -1,8 +1,9 @@
 from marshmallow import Schema, fields
 
 from raftan.home.overview import PendingActionType
+from raftan.json_columns import SerializedNested
 from raftan.offers.schemas import OfferSummarySchema
-from raftan.schema_fields import SerializedNested, create_enum_field
+from raftan.schema_fields import create_enum_field
 
 
 class PendingActionSchema(Schema):

@@ -4,44 +4,31 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, func, select
-from sqlalchemy.orm import Bundle, aliased, joinedload, selectinload
+from sqlalchemy import ColumnElement, Row, Select, bindparam, func, select
+from sqlalchemy.orm import aliased, joinedload, selectinload
 
 from raftan.catalog.restrictions import is_review_required
 from raftan.database import session
 from raftan.errors import NOT_FOUND, ApiError
+from raftan.json_columns import JsonObject, build_json_object
 from raftan.models.catalog import Product, ProductReviewStatus
 from raftan.models.members import Member, MemberStatus, Pharmacy
 from raftan.models.offers import Offer, OfferStatus, PauseReason, PriceTier
-from raftan.offers.summaries import ACTIVE_STATUS, IS_ACTIVE
+from raftan.offers.summaries import ACTIVE_STATUS, IS_ACTIVE, build_product_summary
 from raftan.pagination import Page, paginate
 
 # An offer that is paused for any other reason was taken off the market by staff.
 PUBLIC_PAUSE_REASONS = (PauseReason.SELLER, PauseReason.EXPIRY, PauseReason.ORDER_CANCELLED)
 
-PRODUCT_BUNDLE: Bundle[Any] = Bundle(
-    "product", Product.id, Product.gtin, Product.name, Product.form, Product.category
-)
-SELLER_BUNDLE: Bundle[Any] = Bundle(
-    "seller",
-    Pharmacy.id,
-    Pharmacy.name,
-    Pharmacy.city,
-    Pharmacy.district,
-    Pharmacy.rating_average,
-    Pharmacy.rating_count,
-)
-
 
 @dataclass
 class OfferDetail:
-    # Built from columns, which cost a fraction of ORM instances.
-    offer: dict[str, Any]
+    offer: JsonObject
     competing_offer_count: int
 
 
 def is_visible_to(offer: Row[*tuple[Any, ...]], viewer: Pharmacy) -> bool:
-    if offer.seller.id == viewer.id:
+    if offer.seller_pharmacy_id == viewer.id:
         return offer.status is not OfferStatus.DELETED
     if offer.status is OfferStatus.PAUSED:
         return offer.pause_reason in PUBLIC_PAUSE_REASONS and not is_withheld_by_staff(offer)
@@ -57,8 +44,35 @@ def is_withheld_by_staff(offer: Row[*tuple[Any, ...]]) -> bool:
     )
 
 
+def build_offer_object() -> ColumnElement[JsonObject]:
+    """Return the JSON form of OfferSchema."""
+    seller = build_json_object(
+        Pharmacy.id,
+        Pharmacy.name,
+        Pharmacy.city,
+        Pharmacy.district,
+        Pharmacy.rating_average,
+        Pharmacy.rating_count,
+    )
+    tiers = (
+        select(build_json_object(PriceTier.min_qty, PriceTier.unit_price_kurus))
+        .where(PriceTier.offer_id == Offer.id)
+        .order_by(PriceTier.min_qty)
+    )
+    return build_json_object(
+        Offer.id,
+        Offer.batch,
+        Offer.expiry_date,
+        Offer.qty_available,
+        Offer.list_unit_price_kurus,
+        Offer.status,
+        build_product_summary(Product),
+        seller.label("seller"),
+        func.array(tiers.scalar_subquery()).label("tiers"),
+    )
+
+
 def build_detail_query() -> Select[*tuple[Any, ...]]:
-    """Select one row per price tier, or one row with a null tier."""
     competitor = aliased(Offer)
     competing_offer_count = select(func.count()).where(
         competitor.product_id == Offer.product_id,
@@ -67,26 +81,19 @@ def build_detail_query() -> Select[*tuple[Any, ...]]:
     )
     return (
         select(
-            Offer.id,
-            Offer.batch,
-            Offer.expiry_date,
-            Offer.qty_available,
-            Offer.list_unit_price_kurus,
+            build_offer_object().label("offer"),
+            Offer.seller_pharmacy_id,
             Offer.status,
             Offer.pause_reason,
             Product.review_status,
             Member.status.label("seller_status"),
-            PRODUCT_BUNDLE,
-            SELLER_BUNDLE,
-            Bundle("tier", PriceTier.min_qty, PriceTier.unit_price_kurus),
             competing_offer_count.label("competing_offer_count"),
         )
+        .select_from(Offer)
         .join(Offer.product)
         .join(Offer.seller)
         .join(Pharmacy.member)
-        .outerjoin(Offer.tiers)
         .where(Offer.id == bindparam("offer_id"))
-        .order_by(PriceTier.min_qty)
     )
 
 
@@ -94,15 +101,10 @@ DETAIL_QUERY = build_detail_query()
 
 
 def get_offer_detail(offer_id: UUID, viewer: Pharmacy) -> OfferDetail:
-    rows = session.execute(DETAIL_QUERY, {"offer_id": offer_id}).all()
-    if not rows or not is_visible_to(rows[0], viewer):
+    row = session.execute(DETAIL_QUERY, {"offer_id": offer_id}).one_or_none()
+    if row is None or not is_visible_to(row, viewer):
         raise ApiError(NOT_FOUND)
-    offer = rows[0]._asdict() | {
-        "product": rows[0].product._asdict(),
-        "seller": rows[0].seller._asdict(),
-        "tiers": [row.tier._asdict() for row in rows if row.tier.min_qty is not None],
-    }
-    return OfferDetail(offer, rows[0].competing_offer_count)
+    return OfferDetail(row.offer, row.competing_offer_count)
 
 
 def compare_offers(product_id: UUID, qty: int, cursor: str | None, limit: int) -> Page[Offer]:

@@ -4,13 +4,14 @@ from marshmallow import Schema, ValidationError, fields, post_load, validate
 
 from raftan.catalog.gtin import normalize_gtin
 from raftan.catalog.search import MAX_SEARCH_TEXT_LENGTH
+from raftan.json_columns import SerializedNested
 from raftan.models.catalog import ProductCategory
 from raftan.models.offers import OfferStatus
 from raftan.offers.listing_terms import MAX_QTY
 from raftan.offers.search import OfferSearch
 from raftan.offers.search_queries import MAX_RESULT_COUNT, OfferSort
 from raftan.pagination import PageQuerySchema, PageSchema
-from raftan.schema_fields import SerializedNested, Text, create_enum_field
+from raftan.schema_fields import Text, create_enum_field
 from raftan.summary_schemas import PharmacySummarySchema, ProductSummarySchema
 
 
@@ -98,7 +99,7 @@ class OfferSchema(ComparedOfferSchema):
 
 
 class OfferDetailSchema(Schema):
-    offer = fields.Nested(OfferSchema, required=True)
+    offer = SerializedNested(OfferSchema, required=True)
     competing_offer_count = fields.Integer(required=True)
 
 

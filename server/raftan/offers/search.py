@@ -83,7 +83,7 @@ def load_page(
     summaries = queries.summaries
     # Price follows the kind of product, so a walk of the price index can pass most other offers.
     if sort is OfferSort.PRICE and plan is TextPlan.JOIN and can_sort_products and not search.city:
-        summaries = select_cheapest_offers(tuple(filters), search.cursor, search.limit)
+        summaries = select_cheapest_offers(tuple(filters), search.cursor)
 
     parameters = filters | (match.parameters if match else {})
     summary_page = summaries.load_page(search.cursor, search.limit, **parameters)

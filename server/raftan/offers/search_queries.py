@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from enum import Enum, StrEnum, auto
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 from sqlalchemy import Select, any_, bindparam, func, select, true, tuple_
@@ -11,7 +11,7 @@ from raftan.catalog.search import CATEGORY, NAME_CONDITION, NAME_RANK
 from raftan.models.catalog import Product
 from raftan.models.offers import Offer
 from raftan.offers.summaries import IS_ACTIVE, SUMMARY_COLUMN, OfferSummary
-from raftan.pagination import KeysetQuery, parse_cursor
+from raftan.pagination import ROW_LIMIT, KeysetQuery, parse_cursor
 
 MAX_RESULT_COUNT = 500
 
@@ -100,8 +100,9 @@ def build_search_queries(
     return SearchQueries(summaries, result_count)
 
 
+@lru_cache
 def select_cheapest_offers(
-    filter_names: tuple[str, ...], cursor: str | None, limit: int
+    filter_names: tuple[str, ...], cursor: str | None
 ) -> KeysetQuery[OfferSummary]:
     """Select the offers of the products that can appear on the next page of the price order.
 
@@ -122,6 +123,6 @@ def select_cheapest_offers(
         .lateral()
     )
     product_ids = (
-        select(products.c.id).join(first_offer, true()).order_by(*first_offer.c).limit(limit + 1)
+        select(products.c.id).join(first_offer, true()).order_by(*first_offer.c).limit(ROW_LIMIT)
     )
     return KeysetQuery(select_summaries(restrict_to_products(filtered_ids, product_ids)), PRICE_KEY)

@@ -1,34 +1,28 @@
 """The rows of offer lists, which PostgreSQL builds in the JSON form of OfferSummarySchema."""
 
-from typing import Any
-
-from sqlalchemy import JSON, ColumnElement, ScalarSelect, bindparam, func, literal_column, select
+from sqlalchemy import Label, ScalarSelect, bindparam, literal_column, select
 from sqlalchemy.orm import aliased
 
 from raftan.database import session
+from raftan.json_columns import JsonObject, build_json_object
 from raftan.models.catalog import Product
 from raftan.models.offers import Offer
 
-OfferSummary = dict[str, Any]
+OfferSummary = JsonObject
 
 # A literal, because the planner cannot match a parameter to the predicate of a partial index.
 ACTIVE_STATUS = literal_column("'active'", Offer.status.type)
 IS_ACTIVE = Offer.status == ACTIVE_STATUS
 
 
-def build_json_object(*columns: Any) -> ColumnElement[dict[str, Any]]:
-    arguments: list[ColumnElement[Any]] = []
-    for column in columns:
-        arguments += [literal_column(f"'{column.key}'"), column]
-    return func.json_build_object(*arguments, type_=JSON)
+def build_product_summary(product: type[Product]) -> Label[JsonObject]:
+    columns = (product.id, product.gtin, product.name, product.form, product.category)
+    return build_json_object(*columns).label("product")
 
 
 def build_summary_column() -> ScalarSelect[OfferSummary]:
     """A subquery runs after the sort and the limit, so the outer scan can stay index-only."""
     offer, product = aliased(Offer), aliased(Product)
-    product_summary = build_json_object(
-        product.id, product.gtin, product.name, product.form, product.category
-    )
     summary = build_json_object(
         offer.id,
         offer.seller_pharmacy_id,
@@ -39,7 +33,7 @@ def build_summary_column() -> ScalarSelect[OfferSummary]:
         offer.best_min_qty,
         offer.best_unit_price_kurus,
         offer.best_discount_tenths,
-        product_summary.label("product"),
+        build_product_summary(product),
     )
     return (
         select(summary)

@@ -4,6 +4,7 @@ from dev.factories import OfferFactory, ProductFactory
 from raftan.models.catalog import ProductReviewStatus
 from raftan.models.members import MemberStatus
 from raftan.models.offers import OfferStatus, PauseReason
+from raftan.offers.schemas import OfferSchema
 from tests.support.database import record_queries
 
 
@@ -20,6 +21,20 @@ def test_tiers_are_in_ascending_order(buyer_client):
         {"min_qty": 10, "unit_price_kurus": 8500},
         {"min_qty": 50, "unit_price_kurus": 7500},
     ]
+
+
+def test_offer_has_the_form_of_its_schema(buyer_client):
+    offer = OfferFactory(seller__rating_sum=9, seller__rating_count=2)
+
+    body = buyer_client.get(f"/offers/{offer.id}").json["offer"]
+
+    assert body == OfferSchema().dump(offer)
+
+
+def test_offer_without_tiers_has_an_empty_list(buyer_client):
+    offer = OfferFactory(tiers=[])
+
+    assert buyer_client.get(f"/offers/{offer.id}").json["offer"]["tiers"] == []
 
 
 def test_competing_count_covers_the_other_active_offers_of_the_product(buyer_client):

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from dev.factories import OfferFactory, PharmacyFactory, ProductFactory
+from raftan.models.catalog import ProductForm
 from raftan.models.offers import OfferStatus
 from raftan.offers import search as offer_search
 from raftan.offers.schemas import OfferSummarySchema
@@ -41,12 +42,11 @@ def test_row_shows_the_best_reachable_tier(search_offers):
 
 
 def test_row_has_the_form_of_its_schema(search_offers):
-    OfferFactory(product__name='Krem "Çift" \\ Etki', product__form="tube")
-    schema = OfferSummarySchema()
+    offer = OfferFactory(product__name='Krem "Çift" \\ Etki', product__form=ProductForm.TUBE)
 
     [item] = search_offers()["items"]
 
-    assert schema.dump(schema.load(item)) == item
+    assert item == OfferSummarySchema().dump(offer)
 
 
 def test_restricted_products_do_not_select_the_plan(search_offers, monkeypatch):
