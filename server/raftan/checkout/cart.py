@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import RowMapping, Select, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from raftan.app_context import get_settings
 from raftan.checkout import errors
@@ -25,19 +25,21 @@ from raftan.models.checkout import CartLine, Checkout
 from raftan.models.members import Pharmacy
 from raftan.models.offers import Offer, OfferStatus
 from raftan.offers.pricing import get_unit_price
+from raftan.offers.tier_loading import load_tiers
 from raftan.orders.shipping_fees import get_shipping_fees
 
 logger = logging.getLogger(__name__)
 
-LOAD_OFFER = joinedload(CartLine.offer, innerjoin=True).options(
-    LOAD_SELLER, joinedload(Offer.product, innerjoin=True), selectinload(Offer.tiers)
+LOAD_OFFER_WITHOUT_TIERS = joinedload(CartLine.offer, innerjoin=True).options(
+    LOAD_SELLER, joinedload(Offer.product, innerjoin=True)
 )
+LOAD_OFFER = LOAD_OFFER_WITHOUT_TIERS.selectinload(Offer.tiers)
 
 # The frequent statements are built once. The order of the lines also prevents deadlocks.
 ORDERED_LINES = select(CartLine).order_by(CartLine.added_at, CartLine.id)
 MEMBER_LINES = ORDERED_LINES.where(CartLine.member_id == bindparam("member_id"))
 LOCK_LINES = with_row_lock(MEMBER_LINES)
-LINES_WITH_OFFERS_QUERY = MEMBER_LINES.options(LOAD_OFFER)
+LINES_WITH_OFFERS_QUERY = MEMBER_LINES.options(LOAD_OFFER_WITHOUT_TIERS)
 OPEN_CHECKOUT_QUERY = select(Checkout).where(
     Checkout.buyer_pharmacy_id == bindparam("buyer_id"), IS_OPEN
 )
@@ -74,6 +76,7 @@ def lock_lines(buyer: Pharmacy) -> Sequence[CartLine]:
 
 def get_cart(buyer: Pharmacy) -> Cart:
     lines = session.scalars(LINES_WITH_OFFERS_QUERY, {"member_id": buyer.member_id}).all()
+    load_tiers([line.offer for line in lines])
     try:
         shipping_fees = get_shipping_fees({line.offer.seller.city for line in lines}, buyer.city)
     except GatewayError as error:

@@ -5,19 +5,18 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from raftan.app_context import get_settings
 from raftan.clock import get_current_date
 from raftan.database import session, with_row_lock
 from raftan.models.offers import Offer, OfferStatus, PauseReason
 from raftan.offers.pricing import update_best_price
+from raftan.offers.tier_loading import load_tiers
 
 # The id order prevents deadlocks between overlapping sets.
 LOCK_OFFERS = with_row_lock(
-    select(Offer)
-    .order_by(Offer.id)
-    .options(selectinload(Offer.tiers), joinedload(Offer.product, innerjoin=True))
+    select(Offer).order_by(Offer.id).options(joinedload(Offer.product, innerjoin=True))
 )
 LOCK_OFFERS_BY_ID = LOCK_OFFERS.where(Offer.id == any_(bindparam("offer_ids", type_=ARRAY(Uuid))))
 
@@ -27,11 +26,14 @@ def get_earliest_sellable_expiry() -> date:
 
 
 def lock_matching_offers(condition: ColumnElement[bool]) -> Sequence[Offer]:
-    return session.scalars(LOCK_OFFERS.where(condition)).all()
+    offers = session.scalars(LOCK_OFFERS.where(condition)).all()
+    load_tiers(offers)
+    return offers
 
 
 def lock_offers(offer_ids: Iterable[UUID]) -> dict[UUID, Offer]:
-    offers = session.scalars(LOCK_OFFERS_BY_ID, {"offer_ids": list(offer_ids)})
+    offers = session.scalars(LOCK_OFFERS_BY_ID, {"offer_ids": list(offer_ids)}).all()
+    load_tiers(offers)
     return {offer.id: offer for offer in offers}
 
 
