@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 from datetime import date, timedelta
+from functools import cached_property
+from string import Formatter
 from uuid import UUID, uuid4
 
 from babel.dates import format_date
@@ -26,6 +28,11 @@ class NotificationType:
     title: LocalizedText
     body: LocalizedText
 
+    @cached_property
+    def parameter_names(self) -> set[str]:
+        templates = (self.title.tr, self.title.en, self.body.tr, self.body.en)
+        return {name for text in templates for _, name, _, _ in Formatter().parse(text) if name}
+
 
 def notify_member(
     member: Member,
@@ -40,7 +47,11 @@ def notify_member(
     if member.deleted_at is not None:
         return
     language = member.language
-    values = {name: format_parameter(name, value, language) for name, value in parameters.items()}
+    values = {
+        name: format_parameter(name, value, language)
+        for name, value in parameters.items()
+        if name in notification_type.parameter_names
+    }
     notification = Notification(
         id=uuid4(),
         member_id=member.id,
