@@ -18,6 +18,8 @@ const SERVER_DIRECTORY = path.join(__dirname, '../server');
 const PYTHON = '.venv/bin/python';
 const CELERY = `${PYTHON} -m celery --quiet --app dev.wsgi.celery`;
 const POLL_INTERVAL_MS = 500;
+// Longer than Node's idle timeout, so that no request is sent on a connection as it closes.
+const KEEP_ALIVE_SECONDS = 75;
 
 const isEndToEnd = process.argv.includes('--e2e');
 
@@ -47,7 +49,7 @@ const listProcesses = () => {
   const processes = [
     createServerProcess(
       'api',
-      `${PYTHON} -m gunicorn -k gevent --bind 127.0.0.1:${API_PORT} --graceful-timeout 1 --log-level warning ${reloadOption} dev.wsgi:app`,
+      `${PYTHON} -m gunicorn -k gevent --bind 127.0.0.1:${API_PORT} --keep-alive ${KEEP_ALIVE_SECONDS} --graceful-timeout 1 --log-level warning ${reloadOption} dev.wsgi:app`,
     ),
     createServerProcess(
       'worker',
@@ -72,7 +74,7 @@ const waitUntilReachable = async url => {
   }
 };
 
-const announceAddresses = async () => {
+const printAddressesWhenReady = async () => {
   await Promise.all(
     [`${API_URL}/health`, PREVIEW_URL + BUNDLE_PATH].map(waitUntilReachable),
   );
@@ -92,4 +94,4 @@ concurrently(listProcesses(), {
   () => process.exit(0),
   () => process.exit(1),
 );
-announceAddresses();
+printAddressesWhenReady();
