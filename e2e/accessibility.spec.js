@@ -17,18 +17,21 @@ const openAs = (email, navigate) => async openApp => {
   return page;
 };
 
+const openCart = async openApp => {
+  const page = await openApp((await createCartLine()).buyer.email);
+  await openTab(page, 'Sepet');
+  return page;
+};
+
 const SCREENS = {
   Welcome: openAs(null),
   Application: async openApp => openApp((await callControl('/members')).email),
   Home: openAs('buyer@raftan.example'),
   Search: openAs('buyer@raftan.example', page => pressButton(page, 'Tümü')),
   Offer: openAs('buyer@raftan.example', page => openOffer(page, 'Vitanova')),
-  Cart: async openApp =>
-    openAs((await createCartLine()).buyer.email, page =>
-      openTab(page, 'Sepet'),
-    )(openApp),
+  Cart: openCart,
   Checkout: async openApp => {
-    const page = await SCREENS.Cart(openApp);
+    const page = await openCart(openApp);
     await pressButton(page, 'Ödemeye geç');
     return page;
   },
@@ -47,7 +50,11 @@ const SCREENS = {
 };
 
 const listSeriousFindings = async page => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode opens no second page. It skips cross-origin frames, and these screens have none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

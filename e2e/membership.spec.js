@@ -79,7 +79,7 @@ test('an IBAN change is confirmed by code and announced by e-mail', async ({
     .toContain('sonu 3456 olan IBAN');
 });
 
-test('the language outlasts a restart', async ({ openApp }) => {
+test('the language persists across a restart', async ({ openApp }) => {
   const { page } = await openProfile(openApp, { member__status: 'pending' });
   await pressButton(page, /^Dil/);
   const saved = page.waitForResponse(

@@ -1,4 +1,3 @@
-const { API_URL } = require('./support/environment');
 const {
   expect,
   findText,
@@ -8,21 +7,13 @@ const {
   test,
 } = require('./support/fixtures');
 const { createUniqueName, openOffer } = require('./support/offers');
+const {
+  readStorage,
+  restartOffline,
+  waitUntilStored,
+} = require('./support/offline');
 const { createCartLine } = require('./support/orders');
 const { callControl, createApiClient } = require('./support/server');
-
-const readStorage = page => page.evaluate(() => JSON.stringify(localStorage));
-
-const waitUntilStored = (page, text) =>
-  expect.poll(() => readStorage(page)).toContain(text);
-
-/** The preview's bundle must still load, so only the API is cut off until it has. */
-const restartOffline = async page => {
-  await page.route(`${API_URL}/**`, route => route.abort());
-  await page.reload();
-  await page.getByRole('tab', { name: 'Ana sayfa' }).waitFor();
-  await page.context().setOffline(true);
-};
 
 test('Home, Search and an offer open after a restart without a network', async ({
   openApp,

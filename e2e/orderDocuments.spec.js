@@ -1,18 +1,8 @@
-const { readFile } = require('node:fs/promises');
+const { shareFile } = require('./support/files');
 const { expect, pressButton, test } = require('./support/fixtures');
 const { INVOICE_FILE, pickInvoiceFile } = require('./support/orderDocuments');
 const { openPurchase, openSale } = require('./support/orderScreens');
 const { callControl } = require('./support/server');
-
-const shareFile = async (page, buttonName) => {
-  const downloadEvent = page.waitForEvent('download');
-  await pressButton(page, buttonName);
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    content: await readFile(await download.path()),
-  };
-};
 
 test('a seller shares the packing slip as a PDF', async ({ openApp }) => {
   const order = await callControl('/orders', { status: 'paid' });

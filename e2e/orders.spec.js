@@ -1,4 +1,4 @@
-const { readFile } = require('node:fs/promises');
+const { shareFile } = require('./support/files');
 const { expect, findText, pressButton, test } = require('./support/fixtures');
 const {
   expectOrderStatus,
@@ -51,12 +51,9 @@ test('a retry after a carrier timeout yields a label to share', async ({
   await page
     .getByRole('button', { name: 'Yeniden dene' })
     .click({ delay: 500 });
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Etiketi yazdır veya paylaş');
+  const { content } = await shareFile(page, 'Etiketi yazdır veya paylaş');
 
-  expect(await readFile(await (await download).path(), 'latin1')).toMatch(
-    /^%PDF-/,
-  );
+  expect(content.toString('ascii', 0, 5)).toBe('%PDF-');
 });
 
 test('the buyer of an overdue order cancels it and is refunded', async ({

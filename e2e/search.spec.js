@@ -1,4 +1,5 @@
 const { expect, findText, pressButton, test } = require('./support/fixtures');
+const { scanBarcode } = require('./support/listings');
 const {
   createUniqueName,
   openOffer,
@@ -38,10 +39,7 @@ test('a DataMatrix scanned on Home finds its product', async ({ openApp }) => {
   const page = await openAppAsBuyer(openApp);
 
   await pressButton(page, 'Barkod okut');
-  await page
-    .getByLabel('Simulated scan')
-    .fill(`(01)${product.gtin}(17)280630(10)B5542`);
-  await page.keyboard.press('Enter');
+  await scanBarcode(page, `(01)${product.gtin}(17)280630(10)B5542`);
 
   await expect(findText(page, '1 ilan', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: product.name })).toBeVisible();

@@ -74,8 +74,8 @@ test('restricting a product withdraws its offer', async ({ openApp }) => {
   await pressButton(page, 'Kısıtla');
   await confirmWithReason(page, 'İlaç', 'Kısıtla');
 
-  const sendAsSeller = await createApiClient(seller.email);
-  const { items } = await sendAsSeller('GET', `/offers?gtin=${product.gtin}`);
+  const callAsSeller = await createApiClient(seller.email);
+  const { items } = await callAsSeller('GET', `/offers?gtin=${product.gtin}`);
   expect(items).toEqual([]);
 });
 
@@ -88,8 +88,8 @@ test('a partial refund splits the money', async ({ openApp }) => {
   await pressButton(page, 'Adedi artır');
   await confirmWithReason(page, 'Bir kısmı sorunlu', 'Kararı uygula');
 
-  const sendAsSeller = await createApiClient(order.seller.email);
-  expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
+  const callAsSeller = await createApiClient(order.seller.email);
+  expect(await callAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'confirmed',
     settlement: { payout: { amount_kurus: 387600 } },
   });

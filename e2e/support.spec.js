@@ -18,11 +18,11 @@ const createStaffClient = async () =>
 /** Opens the Support tab of a new member who has one thread. */
 const openAppWithThread = async openApp => {
   const { email } = await callControl('/pharmacies');
-  const client = await createApiClient(email);
-  const thread = await createThread(client, 'Kargom gelmedi.');
+  const callApi = await createApiClient(email);
+  const thread = await createThread(callApi, 'Kargom gelmedi.');
   const page = await openApp(email);
   await openTab(page, 'Destek');
-  return { page, client, thread };
+  return { page, callApi, thread };
 };
 
 test('a member asks about an order and sees the reply live', async ({
@@ -52,7 +52,7 @@ test('a member asks about an order and sees the reply live', async ({
 test('a pressed system notification opens the thread and clears the badge', async ({
   openApp,
 }) => {
-  const { page, client, thread } = await openAppWithThread(openApp);
+  const { page, callApi, thread } = await openAppWithThread(openApp);
   await expect(findText(page, 'Yanıt bekliyor')).toBeVisible();
   await sendMessage(await createStaffClient(), thread, 'Kargonuz yolda.');
   await expect(page.getByRole('tab', { name: 'Destek, 1' })).toBeVisible();
@@ -62,14 +62,14 @@ test('a pressed system notification opens the thread and clears the badge', asyn
 
   await expect(findText(page, 'Raftan Destek')).toBeVisible();
   await expect
-    .poll(() => client('GET', '/threads/unread-count'))
+    .poll(() => callApi('GET', '/threads/unread-count'))
     .toEqual({ unread_count: 0 });
 });
 
 test('a message that failed is delivered by sending it again', async ({
   openApp,
 }) => {
-  const { page, client, thread } = await openAppWithThread(openApp);
+  const { page, callApi, thread } = await openAppWithThread(openApp);
   await pressButton(page, 'Kargom gelmedi.');
   await page.route('**/messages', route => route.abort(), { times: 1 });
   await submitMessage(page, 'Takip numarası da yok.');
@@ -78,7 +78,7 @@ test('a message that failed is delivered by sending it again', async ({
 
   await expect
     .poll(async () =>
-      (await client('GET', `/threads/${thread.id}/messages`)).items.map(
+      (await callApi('GET', `/threads/${thread.id}/messages`)).items.map(
         item => item.body,
       ),
     )
@@ -87,9 +87,9 @@ test('a message that failed is delivered by sending it again', async ({
 
 test('scrolling up loads older messages', async ({ openApp }) => {
   const { page, thread } = await openAppWithThread(openApp);
-  const staff = await createStaffClient();
+  const callAsStaff = await createStaffClient();
   for (let index = 1; index <= 35; index++) {
-    await sendMessage(staff, thread, `Yanıt ${index}.`);
+    await sendMessage(callAsStaff, thread, `Yanıt ${index}.`);
   }
   await pressButton(page, 'Kargom gelmedi.');
   await findText(page, 'Raftan Destek').first().hover();

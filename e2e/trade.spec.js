@@ -10,12 +10,13 @@ const {
 const { EXPIRY_YEAR, fillFields, startListing } = require('./support/listings');
 const { createUniqueName, openOffer } = require('./support/offers');
 const { openCardPage, submitCardPage } = require('./support/orders');
-const { expectOrderStatus } = require('./support/orderScreens');
+const {
+  expectOrderStatus,
+  readTrackingNumber,
+} = require('./support/orderScreens');
 const { callControl, createApiClient } = require('./support/server');
 const { openConsole } = require('./support/staff');
 const { openWallet } = require('./support/wallet');
-
-const TRACKING_NUMBER = /^\d{4} \d{4} \d{4}$/;
 
 test('one trade runs from application to payout', async ({ openApp }) => {
   test.slow();
@@ -87,10 +88,7 @@ test('one trade runs from application to payout', async ({ openApp }) => {
     await notification.evaluate(({ press }) => press());
     await pressButton(sellerPage, 'Kargoya ver');
     await pressButton(sellerPage, 'Etiketi oluştur');
-    const trackingNumber = await findText(
-      sellerPage,
-      TRACKING_NUMBER,
-    ).innerText();
+    const trackingNumber = await readTrackingNumber(sellerPage);
     await expect(findText(buyerPage, trackingNumber)).toBeVisible();
   });
 

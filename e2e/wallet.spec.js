@@ -1,3 +1,4 @@
+const { shareFile } = require('./support/files');
 const { expect, findText, pressButton, test } = require('./support/fixtures');
 const { callControl } = require('./support/server');
 const { openWallet } = require('./support/wallet');
@@ -22,10 +23,7 @@ test('a statement is shared as a workbook', async ({ openApp }) => {
   await pressButton(page, 'Ekstre');
   await expect(findText(page, '₺4.229,90')).toBeVisible();
 
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Excel dosyasını paylaş');
+  const { name } = await shareFile(page, 'Excel dosyasını paylaş');
 
-  expect((await download).suggestedFilename()).toMatch(
-    /^raftan-ekstre-\d{4}-\d{2}\.xlsx$/,
-  );
+  expect(name).toMatch(/^raftan-ekstre-\d{4}-\d{2}\.xlsx$/);
 });

@@ -50,7 +50,7 @@ const checkBundle = platform => {
   assert.deepEqual(
     sources.filter(source => FORBIDDEN_SOURCE.test(source)),
     [],
-    `the ${platform} bundle holds development code`,
+    `the ${platform} bundle contains development code`,
   );
 
   runCommand(
@@ -82,7 +82,7 @@ const checkAutolinking = () => {
       assert.equal(
         Boolean(linkedPackages[name]?.platforms[platform]),
         !isExcluded,
-        `wrong ${platform} link of ${name}`,
+        `${name} must ${isExcluded ? 'not ' : ''}be linked on ${platform}`,
       );
     }
   }

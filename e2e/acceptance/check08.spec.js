@@ -3,10 +3,9 @@ const {
   expectOrderStatus,
   openPurchase,
   openSale,
+  readTrackingNumber,
 } = require('../support/orderScreens');
 const { callControl } = require('../support/server');
-
-const TRACKING_NUMBER = /^\d{4} \d{4} \d{4}$/;
 
 test('check 8: a shipment ships the order and shows both parties its tracking number', async ({
   openApp,
@@ -21,9 +20,6 @@ test('check 8: a shipment ships the order and shows both parties its tracking nu
 
   await expectOrderStatus(sellerPage, 'Kargoda');
   await expectOrderStatus(buyerPage, 'Kargoda');
-  const trackingNumber = await findText(
-    sellerPage,
-    TRACKING_NUMBER,
-  ).innerText();
+  const trackingNumber = await readTrackingNumber(sellerPage);
   await expect(findText(buyerPage, trackingNumber)).toBeVisible();
 });

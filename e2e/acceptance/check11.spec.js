@@ -1,3 +1,4 @@
+const { pickFile } = require('../support/files');
 const { expect, findText, pressButton, test } = require('../support/fixtures');
 const { expectOrderStatus, openPurchase } = require('../support/orderScreens');
 const { callControl, createApiClient } = require('../support/server');
@@ -11,18 +12,18 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
   openApp,
 }) => {
   const order = await callControl('/orders', { status: 'shipped' });
-  const sendAsSeller = await createApiClient(order.seller.email);
+  const callAsSeller = await createApiClient(order.seller.email);
   const buyerPage = await openPurchase(openApp, order);
 
   await pressButton(buyerPage, 'Sorun bildir');
   await buyerPage.getByRole('radio', { name: /^Hasarlı/ }).click();
   await buyerPage.getByLabel('Açıklama').fill('Koli ıslak, şişeler kırık.');
   const photo = await buyerPage.screenshot({ type: 'jpeg' });
-  const fileChooser = buyerPage.waitForEvent('filechooser');
-  await pressButton(buyerPage, 'Galeri');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'koli.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await pickFile(buyerPage, 'Galeri', {
+    name: 'koli.jpg',
+    mimeType: 'image/jpeg',
+    buffer: photo,
+  });
   await expect(
     buyerPage.getByRole('button', { name: /dosyasını görüntüle/ }),
   ).toBeVisible();
@@ -30,7 +31,7 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
 
   await expectOrderStatus(buyerPage, 'İtiraz var');
   await callControl(`/orders/${order.id}/advance-time`, { days: 30 });
-  expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
+  expect(await callAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'disputed',
     settlement: { payout: null },
   });
@@ -47,7 +48,7 @@ test('check 11: a dispute holds the payout until staff refund the order', async 
   await expect(
     findText(buyerPage, '₺4.229,90 kartınıza iade edildi.').first(),
   ).toBeVisible();
-  expect(await sendAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
+  expect(await callAsSeller('GET', `/orders/${order.id}`)).toMatchObject({
     status: 'refunded',
     settlement: null,
   });

@@ -1,17 +1,11 @@
-const { API_URL } = require('../support/environment');
 const { expect, findText, openTab, test } = require('../support/fixtures');
+const { restartOffline, waitUntilStored } = require('../support/offline');
 const { createCartLine } = require('../support/orders');
 
 const openCachedCart = async openApp => {
   const { buyer, offer } = await createCartLine();
   const page = await openApp(buyer.email);
-  await page.waitForFunction(
-    offerId =>
-      localStorage
-        .getItem('queryCache')
-        ?.includes(`"offer":{"id":"${offerId}"`),
-    offer.id,
-  );
+  await waitUntilStored(page, `"offer":{"id":"${offer.id}"`);
   return { page, productName: offer.product.name };
 };
 
@@ -36,14 +30,12 @@ test('check 12: offline, the cart shows its lines and disables Checkout', async 
   await expectOfflineCart(page, productName);
 });
 
-test('check 12: the same holds after a restart', async ({ openApp }) => {
+test('check 12: after an offline restart, the cart shows its lines and disables Checkout', async ({
+  openApp,
+}) => {
   const { page, productName } = await openCachedCart(openApp);
 
-  // The preview's bundle must still load, so only the API is cut off until then.
-  await page.route(`${API_URL}/**`, route => route.abort());
-  await page.reload();
-  await expect(page.getByRole('tab', { name: 'Sepet' })).toBeVisible();
-  await page.context().setOffline(true);
+  await restartOffline(page);
 
   await expectOfflineCart(page, productName);
 });

@@ -1,4 +1,5 @@
-const { expect, pressButton } = require('./fixtures');
+const { pickFile } = require('./files');
+const { expect } = require('./fixtures');
 
 const LICENSE_FILE = {
   name: 'ruhsat.pdf',
@@ -11,17 +12,14 @@ const LICENSE_FILE = {
 const fillField = (page, name, text) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
 
-const selectOption = async (page, label, option) => {
+const searchAndSelectOption = async (page, label, option) => {
   await page.getByRole('button', { name: label, exact: true }).click();
   await page.getByRole('searchbox').fill(option);
   await page.getByRole('radio', { name: option }).click();
 };
 
-const pickLicenseFile = async (page, file = LICENSE_FILE) => {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Dosyalar');
-  await (await fileChooser).setFiles(file);
-};
+const pickLicenseFile = (page, file = LICENSE_FILE) =>
+  pickFile(page, 'Dosyalar', file);
 
 /** Fills in every field of the application form, without submitting it. */
 const fillApplication = async (
@@ -37,8 +35,8 @@ const fillApplication = async (
   await fillField(page, 'Ruhsat no', licenseNo);
   await fillField(page, 'Vergi no', '1234567890');
   await fillField(page, 'Telefon', '0 (555) 000 11 22');
-  await selectOption(page, 'İl', 'İstanbul');
-  await selectOption(page, 'İlçe', 'Kadıköy');
+  await searchAndSelectOption(page, 'İl', 'İstanbul');
+  await searchAndSelectOption(page, 'İlçe', 'Kadıköy');
   await fillField(page, 'Açık adres', 'Örnek Mahallesi, Deneme Sokak No: 12');
   await fillField(page, 'IBAN', iban);
   await pickLicenseFile(page, file);

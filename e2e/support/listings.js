@@ -1,3 +1,4 @@
+const { fillField } = require('./application');
 const { expect, openTab, pressButton } = require('./fixtures');
 
 const EXPIRY_YEAR = new Date().getFullYear() + 2;
@@ -15,7 +16,7 @@ const createUnknownGtin = () => {
 /** Fills the fields that `textByLabel` names. */
 const fillFields = async (page, textByLabel) => {
   for (const [label, text] of Object.entries(textByLabel)) {
-    await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+    await fillField(page, label, text);
   }
 };
 

@@ -2,6 +2,8 @@ const { formatOrderNumber } = require('../../src/utils/text');
 const { expect, findText, openTab, pressButton } = require('./fixtures');
 const { callControl, createApiClient } = require('./server');
 
+const TRACKING_NUMBER = /^\d{4} \d{4} \d{4}$/;
+
 /** Opens `order`, as POST /dev/orders returns it, from the list of `side`: "Alış" or "Satış". */
 const openOrder = async (page, order, side) => {
   await openTab(page, 'Siparişler');
@@ -25,6 +27,8 @@ const openSale = async (openApp, order) => {
 const expectOrderStatus = (page, label) =>
   expect(findText(page, label, { exact: true }).first()).toBeVisible();
 
+const readTrackingNumber = page => findText(page, TRACKING_NUMBER).innerText();
+
 /** Moves a paid order one minute past its shipping deadline. */
 const passShippingDeadline = async order => {
   const callAsBuyer = await createApiClient(order.buyer.email);
@@ -40,4 +44,5 @@ module.exports = {
   openPurchase,
   openSale,
   passShippingDeadline,
+  readTrackingNumber,
 };

@@ -1,5 +1,10 @@
+const { pickFile } = require('./files');
 const { openTab, pressButton } = require('./fixtures');
-const { createUnknownGtin, EXPIRY_YEAR } = require('./listings');
+const {
+  createUnknownGtin,
+  EXPIRY_YEAR,
+  pressSheetButton,
+} = require('./listings');
 const { callControl } = require('./server');
 
 const HEADER = ['Barkod', 'Ürün Adı', 'Parti No', 'Miad', 'Adet', 'Fiyat'];
@@ -29,20 +34,15 @@ const openStockImport = async page => {
   await pressButton(page, /Dosyadan aktar|Import a file/);
 };
 
-const pickStockFile = async (page, lines) => {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /Dosya seç|Choose a file/);
-  await (
-    await fileChooser
-  ).setFiles({
+const pickStockFile = (page, lines) =>
+  pickFile(page, /Dosya seç|Choose a file/, {
     name: 'miadi_yaklasanlar.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.map(cells => cells.join(';')).join('\r\n')),
   });
-};
 
 const selectOption = async (page, label, option) => {
-  await pressButton(page.getByRole('dialog').last(), label);
+  await pressSheetButton(page, label);
   await page.getByRole('radio', { name: option }).click();
 };
 

@@ -1,15 +1,15 @@
 const { randomUUID } = require('node:crypto');
 
-/** `client` comes from `createApiClient`. */
-const createThread = (client, body, orderId) =>
-  client('POST', '/threads', {
+/** `callApi` comes from `createApiClient`. */
+const createThread = (callApi, body, orderId) =>
+  callApi('POST', '/threads', {
     body,
     order_id: orderId,
     idempotency_key: randomUUID(),
   });
 
-const sendMessage = (client, thread, body) =>
-  client('POST', `/threads/${thread.id}/messages`, {
+const sendMessage = (callApi, thread, body) =>
+  callApi('POST', `/threads/${thread.id}/messages`, {
     body,
     idempotency_key: randomUUID(),
   });
