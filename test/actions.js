@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import api from './inMemoryApi';
 
 export const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 /** Resolves to the bodies of the requests to `route`, once there are `count` of them. */
 export const waitForRequestBodies = async (route, count) => {

@@ -1,6 +1,12 @@
 // Jest runs this file with the iOS and with the Android platform setting.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { pressButton } from './actions';
 import { buildCart, buildCheckout } from './factories/cart';
 import { buildPage } from './factories/common';
 import { buildMember, buildTokens } from './factories/member';
@@ -11,8 +17,8 @@ import { getSocket } from './fakeSocket';
 import api from './inMemoryApi';
 import { renderApp } from './renderApp';
 
-const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+const openTab = async name =>
+  fireEventAsync.press(await screen.findByRole('tab', { name }));
 
 const changeAppState = state =>
   act(async () =>
@@ -31,7 +37,7 @@ test('signing in leads to Home', async () => {
   await renderApp({ member: null });
 
   fireEvent.changeText(screen.getByLabelText('E-posta'), member.email);
-  await pressControl('button', 'Giriş kodu gönder');
+  await pressButton('Giriş kodu gönder');
   fireEvent.changeText(await screen.findByLabelText('6 haneli kod'), '123456');
 
   expect(await screen.findByText('Çınar Eczanesi')).toBeVisible();
@@ -45,7 +51,7 @@ test('an offer on Home opens with its tiers', async () => {
   });
   await renderApp();
 
-  await pressControl('button', /Vitanova/);
+  await pressButton(/Vitanova/);
 
   expect(await screen.findByRole('radio', { name: /10\+ adet/ })).toBeVisible();
 });
@@ -57,9 +63,9 @@ test('the cart leads to the card page', async () => {
   api.reply('GET /checkouts/{checkout_id}', checkout);
   await renderApp();
 
-  await pressControl('tab', /Sepet/);
-  await pressControl('button', 'Ödemeye geç');
-  await pressControl('button', 'Kartla öde');
+  await openTab(/Sepet/);
+  await pressButton('Ödemeye geç');
+  await pressButton('Kartla öde');
 
   expect((await screen.findByTestId('hosted-page')).props.url).toBe(
     checkout.attempt.hosted_page_url,
@@ -71,8 +77,8 @@ test('the order list leads to the order', async () => {
   api.reply('GET /orders/{order_id}', buildPurchase());
   await renderApp();
 
-  await pressControl('tab', 'Siparişler');
-  await pressControl('button', /Sipariş \d/);
+  await openTab('Siparişler');
+  await pressButton(/Sipariş \d/);
 
   expect(
     await screen.findByRole('button', { name: 'Destek al' }),
@@ -82,8 +88,8 @@ test('the order list leads to the order', async () => {
 test('the Selling tab leads to the listing editor', async () => {
   await renderApp();
 
-  await pressControl('tab', 'Satış');
-  await pressControl('button', 'Yeni ilan');
+  await openTab('Satış');
+  await pressButton('Yeni ilan');
 
   expect(
     await screen.findByRole('button', { name: 'Katalogda ara' }),
@@ -105,7 +111,7 @@ test('a screen without cached data says that it is offline', async () => {
   await renderApp({ adapters });
   await act(async () => adapters.network.setOnline(false));
 
-  await pressControl('tab', 'Siparişler');
+  await openTab('Siparişler');
 
   expect(await screen.findByText('İnternet bağlantısı yok')).toBeVisible();
 });

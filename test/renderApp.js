@@ -9,6 +9,14 @@ import {
 import { createFakeAdapters } from './fakeAdapters';
 import api from './inMemoryApi';
 
+/** Stores a refresh token of `member`, which the API accepts. */
+export const storeSession = ({ secureStorage }, member) => {
+  api.reply('POST /auth/refresh', buildTokens(member));
+  return secureStorage.setSecret(
+    JSON.stringify({ memberId: member.id, refreshToken: 'stored' }),
+  );
+};
+
 /**
  * Renders the whole app, signed in as `member` (null for signed out), and opens `screenName`.
  * Returns the device adapters.
@@ -21,11 +29,8 @@ export const renderApp = async ({
 } = {}) => {
   api.reply('GET /configuration', buildConfiguration());
   if (member) {
-    api.reply('POST /auth/refresh', buildTokens(member));
     api.reply('GET /me', member);
-    await adapters.secureStorage.setSecret(
-      JSON.stringify({ memberId: member.id, refreshToken: 'stored' }),
-    );
+    await storeSession(adapters, member);
   }
 
   render(<App deviceAdapters={adapters} apiUrl="https://api.raftan.example" />);

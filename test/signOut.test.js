@@ -1,23 +1,18 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import App from '../App';
-import { buildMember, buildTokens } from './factories/member';
+import { pressButton } from './actions';
+import { buildMember } from './factories/member';
 import { createFakeAdapters } from './fakeAdapters';
 import { getSocket } from './fakeSocket';
 import api, { createErrorBody } from './inMemoryApi';
-import { renderApp } from './renderApp';
+import { renderApp, storeSession } from './renderApp';
 
 const SIGN_OUT_ROUTE = 'POST /auth/sign-out';
 
 const signOut = async () => {
-  fireEvent.press(await screen.findByRole('button', { name: 'Çıkış yap' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Evet, çık' }));
+  await pressButton('Çıkış yap');
+  await pressButton('Evet, çık');
   return screen.findByText('Hoş geldiniz');
 };
 
@@ -53,12 +48,8 @@ test('an offline sign-out reaches the server when the network returns', async ()
 });
 
 test('a member whose account cannot be loaded can sign out', async () => {
-  const member = buildMember();
   const adapters = createFakeAdapters();
-  await adapters.secureStorage.setSecret(
-    JSON.stringify({ memberId: member.id, refreshToken: 'stored' }),
-  );
-  api.reply('POST /auth/refresh', buildTokens(member));
+  await storeSession(adapters, buildMember());
   api.reply('GET /me', createErrorBody('internal_error', 'Hata'), 500);
 
   render(<App deviceAdapters={adapters} apiUrl="https://api.raftan.example" />);

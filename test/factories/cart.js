@@ -1,4 +1,9 @@
-import { buildPharmacySummary, buildProductSummary, createId } from './common';
+import {
+  buildPharmacySummary,
+  buildProductSummary,
+  createId,
+  TIERS,
+} from './common';
 
 const SHIPPING_KURUS = 6490;
 const RESERVATION_MS = 30 * 60 * 1000;
@@ -20,10 +25,7 @@ export const buildCartLine = ({
     product: buildProductSummary(),
     expiry_date: '2028-03-31',
     list_unit_price_kurus: 10000,
-    tiers: [
-      { min_qty: 10, unit_price_kurus: 8500 },
-      { min_qty: 50, unit_price_kurus: 7500 },
-    ],
+    tiers: TIERS,
   },
   current,
   previous: null,

@@ -2,6 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 export const createId = () => randomUUID();
 
+export const TIERS = [
+  { min_qty: 10, unit_price_kurus: 8500 },
+  { min_qty: 50, unit_price_kurus: 7500 },
+];
+
 export const buildPage = (items, extraFields) => ({
   items,
   next_cursor: null,

@@ -1,9 +1,4 @@
-import { buildPage, buildProductSummary, createId } from './common';
-
-const TIERS = [
-  { min_qty: 10, unit_price_kurus: 8500 },
-  { min_qty: 50, unit_price_kurus: 7500 },
-];
+import { buildPage, buildProductSummary, createId, TIERS } from './common';
 
 export const buildCatalogProduct = overrides =>
   buildProductSummary({

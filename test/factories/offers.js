@@ -3,6 +3,7 @@ import {
   buildPharmacySummary,
   buildProductSummary,
   createId,
+  TIERS,
 } from './common';
 
 const buildStock = () => ({
@@ -12,7 +13,7 @@ const buildStock = () => ({
   list_unit_price_kurus: 10000,
 });
 
-export const buildOfferSummary = overrides => ({
+const buildOfferSummary = overrides => ({
   ...buildStock(),
   product: buildProductSummary(),
   seller_pharmacy_id: createId(),
@@ -34,10 +35,7 @@ export const buildSearchPage = (items = [buildOfferSummary()], overrides) =>
 export const buildComparedOffer = overrides => ({
   ...buildStock(),
   seller: buildPharmacySummary(),
-  tiers: [
-    { min_qty: 10, unit_price_kurus: 8500 },
-    { min_qty: 50, unit_price_kurus: 7500 },
-  ],
+  tiers: TIERS,
   ...overrides,
 });
 

@@ -7,7 +7,7 @@ const CELLS = {
   price: '100,00',
 };
 
-export const buildImportRow = fields => ({
+export const buildImportRow = overrides => ({
   number: 2,
   status: 'new',
   cells: CELLS,
@@ -23,10 +23,10 @@ export const buildImportRow = fields => ({
   },
   existing_offer: null,
   problems: [],
-  ...fields,
+  ...overrides,
 });
 
-export const buildAmbiguousRow = fields =>
+export const buildAmbiguousRow = overrides =>
   buildImportRow({
     status: 'needs_correction',
     cells: { ...CELLS, price: '1.250' },
@@ -39,10 +39,10 @@ export const buildAmbiguousRow = fields =>
         readings: ['1250.00', '1.25'],
       },
     ],
-    ...fields,
+    ...overrides,
   });
 
-export const buildImportPreview = (rows, fields) => ({
+export const buildImportPreview = (rows, overrides) => ({
   rows,
   columns: Object.entries(CELLS).map(([title, example]) => ({
     title,
@@ -51,14 +51,14 @@ export const buildImportPreview = (rows, fields) => ({
   mapping: { gtin: 0, name: 1, batch: 2, expiry: 3, qty: 4, price: 5 },
   sheet_names: [],
   sheet_index: 0,
-  ...fields,
+  ...overrides,
 });
 
-export const buildImportResult = fields => ({
+export const buildImportResult = overrides => ({
   new_count: 1,
   draft_count: 0,
   update_count: 0,
   review_count: 0,
   skipped_rows: [],
-  ...fields,
+  ...overrides,
 });
