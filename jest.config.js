@@ -20,8 +20,8 @@ const sharedConfig = {
 module.exports = {
   // With a cold cache, the first test also transforms every module that it loads.
   testTimeout: 180000,
-  // The default leaves one core idle, which halves the speed on two.
-  maxWorkers: '100%',
+  // `npm test` runs the end-to-end tests on the other cores.
+  maxWorkers: '50%',
   projects: [
     { ...sharedConfig, displayName: 'ios' },
     {

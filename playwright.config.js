@@ -28,7 +28,8 @@ module.exports = defineConfig({
     command: 'node dev/start.js --e2e',
     env: STACK_ENVIRONMENT,
     wait: { stdout: /Raftan is ready/ },
-    timeout: 300000,
+    // Includes seeding the database and bundling with a cold cache.
+    timeout: 600000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 5000 },
   },
 });
