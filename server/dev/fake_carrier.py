@@ -43,14 +43,13 @@ class FakeCarrierGateway:
         recipient: Address,
     ) -> CarrierShipment:
         with self.store.inject_fault("create_shipment"):
-            previous = self.store.get_document("shipments", shipment_id) or {"label_count": 0}
             shipment = {
                 "status": CarrierStatus.CREATED,
-                "label_count": previous["label_count"] + 1,
+                "label_count": 1,
                 "sender": sender.name,
                 "recipient": recipient.name,
             }
-            self.store.put_document("shipments", shipment_id, shipment)
+            self.store.accumulate_document("shipments", shipment_id, shipment, "label_count")
             return self.describe_shipment(shipment_id, CarrierStatus.CREATED)
 
     def get_status(self, shipment_id: UUID) -> CarrierShipment | None:

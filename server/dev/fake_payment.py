@@ -101,9 +101,8 @@ class FakePaymentGateway:
 
     def record_transfer(self, transfer_id: UUID, amount_kurus: int, details: Document) -> Transfer:
         """Add `amount_kurus` to what was already sent under `transfer_id`."""
-        previous = self.store.get_document("transfers", transfer_id) or {"amount_kurus": 0}
-        total_kurus = previous["amount_kurus"] + amount_kurus
-        self.store.put_document("transfers", transfer_id, {**details, "amount_kurus": total_kurus})
+        transfer = {**details, "amount_kurus": amount_kurus}
+        self.store.accumulate_document("transfers", transfer_id, transfer, "amount_kurus")
         return Transfer(ProviderStatus.SUCCEEDED, amount_kurus)
 
     def charge_card(self, attempt_id: UUID) -> None:

@@ -8,7 +8,19 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from sqlalchemy import Column, Executable, MetaData, Table, Text, bindparam, delete, select, update
+from sqlalchemy import (
+    BigInteger,
+    Column,
+    Executable,
+    MetaData,
+    Table,
+    Text,
+    bindparam,
+    delete,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.schema import CreateSchema
@@ -38,10 +50,11 @@ BODY = bindparam("document_body", type_=JSONB)
 # Built once, so that the fakes add little to the figures of the benchmarks.
 LIST_DOCUMENTS = select(documents.c.body).where(IN_COLLECTION)
 GET_DOCUMENT = select(documents.c.body).where(IS_DOCUMENT)
-PUT_DOCUMENT = (
-    insert(documents)
-    .values(collection=bindparam("collection_name"), key=bindparam("document_key"), body=BODY)
-    .on_conflict_do_update(index_elements=["collection", "key"], set_={"body": BODY})
+INSERT_DOCUMENT = insert(documents).values(
+    collection=bindparam("collection_name"), key=bindparam("document_key"), body=BODY
+)
+PUT_DOCUMENT = INSERT_DOCUMENT.on_conflict_do_update(
+    index_elements=["collection", "key"], set_={"body": BODY}
 )
 UPDATE_DOCUMENT = update(documents).where(IS_DOCUMENT).values(body=documents.c.body.concat(BODY))
 POP_DOCUMENT = delete(documents).where(IS_DOCUMENT).returning(documents.c.body)
@@ -83,6 +96,18 @@ class FakeStore:
 
     def put_document(self, collection: str, key: object, body: Document) -> None:
         self.run_statement(PUT_DOCUMENT, bind_document(collection, key, body))
+
+    def accumulate_document(
+        self, collection: str, key: object, body: Document, sum_field: str
+    ) -> None:
+        """Like `put_document`, but add `body[sum_field]` to the stored value, atomically."""
+        total = documents.c.body[sum_field].astext.cast(BigInteger) + body[sum_field]
+        statement = INSERT_DOCUMENT.on_conflict_do_update(
+            index_elements=["collection", "key"],
+            set_={"body": BODY.concat(func.jsonb_build_object(sum_field, total))},
+        )
+        # A retry after a lost connection could add the value twice.
+        self.run_statement(statement, bind_document(collection, key, body), can_retry=False)
 
     def update_document(self, collection: str, key: object, **changes: Any) -> None:
         self.run_statement(UPDATE_DOCUMENT, bind_document(collection, key, changes))
