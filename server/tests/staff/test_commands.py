@@ -1,6 +1,6 @@
 import pytest
 
-from dev.factories import MemberFactory, PharmacyFactory
+from dev.factories import MemberFactory, PharmacyFactory, StaffFactory
 from raftan.models.members import Member
 from tests.support.database import list_rows, reload_row
 
@@ -39,3 +39,33 @@ def test_invalid_address_is_refused(create_staff):
 
     assert "'agent' is not an address" in result.output
     assert list_rows(Member) == []
+
+
+@pytest.fixture
+def revoke_staff(app):
+    return lambda email: app.test_cli_runner().invoke(args=["staff", "revoke", email])
+
+
+def test_revoked_agent_is_signed_out(revoke_staff, create_client):
+    agent = StaffFactory()
+    client = create_client(agent)
+
+    revoke_staff(agent.email)
+
+    assert client.get("/me").status_code == 401
+
+
+def test_revoked_agent_cannot_open_the_console_after_signing_in(revoke_staff, create_client):
+    agent = StaffFactory()
+
+    revoke_staff(agent.email)
+
+    assert create_client(agent).get("/staff/counts").status_code == 403
+
+
+def test_revoking_leaves_a_pharmacist_unchanged(revoke_staff):
+    member = PharmacyFactory().member
+
+    result = revoke_staff(member.email)
+
+    assert (result.exit_code, reload_row(member).status) == (1, "approved")
