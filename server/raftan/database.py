@@ -19,6 +19,8 @@ Entity = TypeVar("Entity")
 
 CONNECTION_SETTINGS = {
     "timezone": "UTC",
+    # psycopg parses a timestamp in no other style.
+    "datestyle": "ISO",
     # Compiling a plan, or starting a parallel worker, takes longer than any of our queries.
     "jit": "off",
     "max_parallel_workers_per_gather": "0",
@@ -36,14 +38,16 @@ def create_database_engine(
     database_url: str, *, is_read_only: bool = False, **options: object
 ) -> Engine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
-    server_settings = CONNECTION_SETTINGS | {"default_transaction_read_only": str(is_read_only)}
-    connect_args: dict[str, object] = {
-        "options": " ".join(f"-c {name}={value}" for name, value in server_settings.items())
-    }
+    server_settings = dict(CONNECTION_SETTINGS)
+    connect_args: dict[str, object] = {}
     if is_read_only:
+        server_settings["default_transaction_read_only"] = "on"
         # The best plan of a search depends on its values, so no statement is prepared.
         connect_args["prepare_threshold"] = None
         options.update(isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
+    connect_args["options"] = " ".join(
+        f"-c {name}={value}" for name, value in server_settings.items()
+    )
     return create_engine(url, hide_parameters=True, connect_args=connect_args, **options)
 
 
