@@ -106,7 +106,8 @@ def select_cheapest_offers(
 ) -> KeysetQuery[OfferSummary]:
     """Select the offers of the products that can appear on the next page of the price order.
 
-    The n cheapest offers belong to the n products with the cheapest first offers.
+    The n cheapest offers belong to the n products with the cheapest first offers. The cache
+    serves first pages, and is bounded because `cursor` is part of its key.
     """
     filtered_ids = select_filtered_ids(filter_names)
     remaining_offers = filtered_ids.with_only_columns(*PRICE_KEY)

@@ -51,6 +51,8 @@ def create_pick_list(seller: Pharmacy, language: Language) -> GeneratedFile:
     orders, omitted_count = load_oldest_paid_orders(seller)
     if not orders:
         raise ApiError(NOTHING_TO_PICK)
+    # Returns the connection to the pool, because other requests run between the pages.
+    session.commit()
     item_rows = create_item_rows(orders, language)
     unit_count = sum(line.qty for order in orders for line in order.lines)
     totals = {

@@ -85,6 +85,8 @@ def list_quotes(seller: Pharmacy, order_id: UUID, parcel_count: int) -> list[Car
     """Return each carrier's quote, cheapest first."""
     order = get_one_or_404(select(Order).where(Order.id == order_id, build_party_condition(seller)))
     require_action(order, seller, OrderAction.SHIP)
+    # Returns the connection to the pool, which a slow carrier would otherwise exhaust.
+    session.commit()
     with translate_carrier_errors():
         quotes = get_gateways().carrier.get_quotes(
             parcel_count, order.seller_address["city"], order.buyer_address["city"]

@@ -6,6 +6,7 @@ from datetime import timedelta
 from typing import cast
 
 from raftan.app_context import get_gateways, get_settings
+from raftan.database import session
 from raftan.gateways.errors import GatewayRejectedError
 from raftan.redis_client import RedisUnavailableError, use_redis
 
@@ -13,8 +14,8 @@ from raftan.redis_client import RedisUnavailableError, use_redis
 def get_shipping_fees(origins: Iterable[str], destination: str) -> dict[str, int]:
     """Return the fee in kuruş from each province of `origins`, or raise GatewayError.
 
-    Fees are cached in Redis, so that every API process states the same total. A cache miss calls
-    the carrier gateway: hold no row lock.
+    Fees are cached in Redis, so that every API process states the same total. A cache miss
+    commits and calls the carrier gateway: hold no row lock and no uncommitted change.
     """
     settings = get_settings()
     cache_keys = {
@@ -31,6 +32,8 @@ def get_shipping_fees(origins: Iterable[str], destination: str) -> dict[str, int
 
 
 def fetch_shipping_fee(origin: str, destination: str) -> int:
+    # Returns the connection to the pool, which a slow carrier would otherwise exhaust.
+    session.commit()
     quotes = get_gateways().carrier.get_quotes(1, origin, destination)
     if not quotes:
         raise GatewayRejectedError(f"no quote for origin={origin}, destination={destination}")

@@ -32,7 +32,8 @@ def match_member(text: str) -> ColumnElement[bool]:
     """Match part of the pharmacy's name or the e-mail, or a whole licence, tax, phone or IBAN.
 
     The statement that takes the condition must join Member and Pharmacy, and have an index in its
-    sort order. The caller has no uncommitted change.
+    sort order. A broad match commits, then disables sorting until the next commit, so the caller
+    must have no uncommitted change.
     """
     if not text:
         return true()
