@@ -181,10 +181,7 @@ test('a change of pharmacy details', async ({ openApp }) => {
   await expect(findText(page, 'neden değiştiğini yazın')).toBeInViewport();
   await saveScreenshot(page, 'staff-correct-pharmacy-invalid');
 
-  // The typing delay outlasts the 400 ms in which the button ignores a second press.
-  await page
-    .getByLabel('Gerekçe')
-    .pressSequentially('Eczane taşındı.', { delay: 40 });
+  await page.getByLabel('Gerekçe').fill('Eczane taşındı.');
   await pressButton(page, 'Kaydet');
   await findText(page, 'Açık adres:').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'staff-member-corrected');

@@ -78,16 +78,16 @@ test('no stock alerts', async ({ openApp }) => {
 });
 
 test('following from a search and from an offer', async ({ openApp }) => {
-  const followed = await createProduct('Lunera Melatonin Sprey 30 ml', {
+  const followed = await createProduct('Melvona Melatonin Sprey 30 ml', {
     status: 'paused',
   });
-  await createProduct('Lunera Kolajen 30 Saşe', {
+  await createProduct('Melvona Kolajen 30 Saşe', {
     status: 'paused',
     product__form: 'box',
   });
   const offered = await createProduct('Pelvita C Vitamini 20 Tablet');
   const page = await openApp(await createFollower([followed, null]));
-  await searchOffers(page, 'lunera');
+  await searchOffers(page, 'melvona');
   await expect(findText(page, 'Takipte')).toBeVisible();
   await saveLoadedScreenshots(page, 'search-unoffered');
 

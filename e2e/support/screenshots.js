@@ -4,6 +4,7 @@ const { findText } = require('./fixtures');
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const LARGE_TEXT_SCALE = 1.3;
+const DOUBLE_TAP_MS = 400;
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 const ERROR_BODY = {
@@ -12,6 +13,23 @@ const ERROR_BODY = {
   field_errors: {},
   details: {},
 };
+
+/**
+ * ActionButton ignores a second press within DOUBLE_TAP_MS. Without this wait, a test that presses
+ * the same button before and after a screenshot would fail on a fast machine.
+ */
+const waitUntilPressable = page =>
+  page.evaluate(intervalMs => {
+    if (!window.lastClickTime) {
+      const recordClick = () => {
+        window.lastClickTime = Date.now();
+      };
+      recordClick();
+      window.addEventListener('click', recordClick, { capture: true });
+    }
+    const remainingMs = window.lastClickTime + intervalMs - Date.now();
+    return new Promise(resolve => setTimeout(resolve, remainingMs));
+  }, DOUBLE_TAP_MS + 50);
 
 const saveScreenshot = async (page, name, anchor) => {
   await page.evaluate(() => document.fonts.ready);
@@ -22,6 +40,7 @@ const saveScreenshot = async (page, name, anchor) => {
     path: `${OUTPUT_DIRECTORY}/${name}.png`,
     animations: 'disabled',
   });
+  await waitUntilPressable(page);
 };
 
 const findRetryButton = page =>
