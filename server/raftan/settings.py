@@ -81,6 +81,7 @@ class Settings(BaseSettings):
     pdf_rate_limit_per_member: str = "30 per minute"
 
     # Payouts and refunds
+    workbook_rate_limit_per_member: str = "20 per minute"
     payout_delay_business_days: int = 1
     transfer_max_attempts: int = 8
     # The first retry delay, which doubles with each attempt. It is also the worker's lease.

@@ -3,8 +3,10 @@ from datetime import date
 from flask import Response
 from flask_smorest import Blueprint
 
-from raftan.auth.access import get_current_pharmacy, require_approved_or_suspended
+from raftan.app_context import get_settings
+from raftan.auth.access import get_current_pharmacy, get_member_key, require_approved_or_suspended
 from raftan.downloads import XLSX_CONTENT_TYPE, send_generated_file
+from raftan.extensions import limiter
 from raftan.i18n import get_request_language
 from raftan.models.transfers import Payout
 from raftan.pagination import Page, PageQuerySchema
@@ -45,6 +47,7 @@ def get_statement(year: int, month: int) -> statements.Statement:
 
 @blueprint.get(f"{STATEMENT_PATH}/workbook")
 @require_approved_or_suspended
+@limiter.limit(lambda: get_settings().workbook_rate_limit_per_member, key_func=get_member_key)
 @blueprint.response(200, FILE_SCHEMA, content_type=XLSX_CONTENT_TYPE)
 def download_statement(year: int, month: int) -> Response:
     """Return the statement with every order and line, as XLSX."""

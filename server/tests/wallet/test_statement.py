@@ -177,3 +177,10 @@ def test_workbook_is_in_the_members_language(buyer_client, buyer):
     session.commit()
 
     assert download_workbook(buyer_client).sheetnames[:3] == ["Summary", "Sales", "Products sold"]
+
+
+def test_workbook_downloads_are_rate_limited(seller_client, settings):
+    settings.workbook_rate_limit_per_member = "1 per hour"
+    download_workbook(seller_client)
+
+    assert seller_client.get(f"{JANUARY}/workbook").status_code == 429
