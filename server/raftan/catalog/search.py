@@ -2,7 +2,19 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import Boolean, ColumnElement, Text, and_, bindparam, case, cast, func, or_, select
+from sqlalchemy import (
+    Boolean,
+    ColumnElement,
+    Select,
+    Text,
+    and_,
+    bindparam,
+    case,
+    cast,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from raftan.catalog.gtin import normalize_gtin
@@ -32,6 +44,13 @@ class NameQuery:
             for alternatives in self.spellings
         )
 
+    def build_parameters(self) -> dict[str, object]:
+        return {
+            "prefix_query": self.format_tsquery(),
+            "word_query": self.format_tsquery(suffix=""),
+            "first_word": self.spellings[0][0],
+        }
+
     def build_condition(self) -> ColumnElement[bool]:
         return build_tsquery_condition(self.format_tsquery())
 
@@ -46,19 +65,29 @@ class NameMatch:
 
 CATEGORY = cast(bindparam("category", type_=Product.category.type), Product.category.type)
 IS_RESTRICTED = Product.review_status == ProductReviewStatus.RESTRICTED
-NAME_CONDITION = and_(
-    build_tsquery_condition(bindparam("prefix_query")),
+IS_IN_SCOPE = and_(
     or_(CATEGORY.is_(None), Product.category == CATEGORY),
     or_(bindparam("includes_restricted", type_=Boolean), ~IS_RESTRICTED),
 )
+NAME_CONDITION = build_tsquery_condition(bindparam("prefix_query")) & IS_IN_SCOPE
 HAS_WHOLE_WORDS = build_tsquery_condition(bindparam("word_query"))
 STARTS_WITH_TEXT = func.starts_with(Product.search_name, bindparam("first_word", type_=Text))
 # From 0 to 3: whole words come first, then names that start with the first word.
 NAME_RANK = case((HAS_WHOLE_WORDS, 0), else_=2) + case((STARTS_WITH_TEXT, 0), else_=1)
 
-WORDS_QUERY = select(func.normalize_words(bindparam("text")))
-MATCH_COUNT_QUERY = select(func.count()).select_from(
-    select(Product.id).where(NAME_CONDITION).limit(bindparam("max_count")).subquery()
+
+def count_products(condition: ColumnElement[bool]) -> Select[int]:
+    products = select(Product.id).where(condition).limit(bindparam("max_count"))
+    return select(func.count()).select_from(products.subquery())
+
+
+WORDS = func.normalize_words(bindparam("text"), type_=Text)
+WORDS_QUERY = select(WORDS)
+MATCH_COUNT_QUERY = count_products(NAME_CONDITION)
+# Saves a round trip: "agiz suyu" becomes the tsquery "agiz:* & suyu:*" in the same statement.
+WORD_PREFIXES = func.replace(func.nullif(WORDS, ""), " ", ":* & ", type_=Text) + ":*"
+WORDS_AND_COUNT_QUERY = select(
+    WORDS, count_products(build_tsquery_condition(WORD_PREFIXES) & IS_IN_SCOPE).scalar_subquery()
 )
 PRODUCTS_QUERY = (
     select(Product)
@@ -81,25 +110,23 @@ def match_names(
     max_count: int = DEFAULT_MAX_COUNT,
 ) -> NameMatch | None:
     """Count the products that `text` matches, up to `max_count`. With none, correct its typos."""
+    scope: dict[str, object] = {
+        "category": category,
+        "includes_restricted": includes_restricted,
+        "max_count": max_count,
+    }
+    normalized_text, count = session.execute(WORDS_AND_COUNT_QUERY, {**scope, "text": text}).one()
+    words = list(dict.fromkeys(normalized_text.split()))
+    if count:
+        query = NameQuery([[word] for word in words])
+        return NameMatch(scope | query.build_parameters(), count, is_corrected=False)
 
-    def match_query(query: NameQuery, *, is_corrected: bool) -> NameMatch | None:
-        parameters: dict[str, object] = {
-            "prefix_query": query.format_tsquery(),
-            "word_query": query.format_tsquery(suffix=""),
-            "first_word": query.spellings[0][0],
-            "category": category,
-            "includes_restricted": includes_restricted,
-        }
-        count = session.scalars(MATCH_COUNT_QUERY, {**parameters, "max_count": max_count}).one()
-        return NameMatch(parameters, count, is_corrected) if count else None
-
-    words = split_words(text)
-    if not words:
+    spellings = correct_words(words) if words else None
+    if spellings is None:
         return None
-    if match := match_query(NameQuery([[word] for word in words]), is_corrected=False):
-        return match
-    spellings = correct_words(words)
-    return match_query(NameQuery(spellings), is_corrected=True) if spellings else None
+    parameters = scope | NameQuery(spellings).build_parameters()
+    count = session.scalars(MATCH_COUNT_QUERY, parameters).one()
+    return NameMatch(parameters, count, is_corrected=True) if count else None
 
 
 def search_products(text: str, limit: int) -> list[Product]:

@@ -82,7 +82,7 @@ def load_page(
     queries = build_search_queries(tuple(filters), plan, sort)
     summaries = queries.summaries
     # Price follows the kind of product, so a walk of the price index can pass most other offers.
-    if sort is OfferSort.PRICE and plan is TextPlan.JOIN and can_sort_products and not search.city:
+    if sort is OfferSort.PRICE and can_sort_products and not search.city:
         summaries = select_cheapest_offers(tuple(filters), search.cursor)
 
     parameters = filters | (match.parameters if match else {})
