@@ -57,7 +57,10 @@ const IbanChangeScreen = ({ navigation }) => {
         title={t('profile.iban.reviewNotice')}
         message={t('profile.iban.payoutsWait')}
       />
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty} />
+      <DiscardGuard
+        hasUnsavedInput={form.formState.isDirty}
+        savingRouteName="IbanChangeCode"
+      />
     </ScreenLayout>
   );
 };
