@@ -249,7 +249,7 @@ test('IBAN change in English', async ({ openApp }) => {
   await fillField(page, 'New IBAN', 'TR59 9999 8012 3456 7890 1234 56');
   await saveScreenshot(page, 'iban-change-en');
   await pressButton(page, 'Send confirmation code');
-  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await expect(page.getByLabel('6-digit code', { exact: true })).toBeVisible();
   await saveScreenshot(page, 'iban-change-code-en');
 });
 

@@ -21,10 +21,10 @@ test('sign-in in Turkish', async ({ openApp }) => {
 
   await page.getByLabel('E-posta').fill('ayse@raftan.example');
   await pressButton(page, 'Giriş kodu gönder');
-  await page.getByLabel('6 haneli kod').fill('123');
+  await page.getByLabel('6 haneli kod', { exact: true }).fill('123');
   await saveLoadedScreenshots(page, 'sign-in-code');
   await saveOfflineScreenshot(page, 'sign-in-code');
-  await page.getByLabel('6 haneli kod').fill('123456');
+  await page.getByLabel('6 haneli kod', { exact: true }).fill('123456');
   await expect(page.getByText('Kod hatalı')).toBeVisible();
   await saveScreenshot(page, 'sign-in-code-invalid');
 });
@@ -45,6 +45,6 @@ test('sign-in in English', async ({ openApp }) => {
   await page.getByLabel('E-mail').fill('ayse@raftan.example');
   await saveScreenshot(page, 'welcome-en');
   await pressButton(page, 'Send sign-in code');
-  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await expect(page.getByLabel('6-digit code', { exact: true })).toBeVisible();
   await saveScreenshot(page, 'sign-in-code-en');
 });

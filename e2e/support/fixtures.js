@@ -63,7 +63,7 @@ const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const signInWithCode = async (page, email) => {
   await page.getByLabel('E-posta').fill(email);
   await pressButton(page, 'Giriş kodu gönder');
-  const codeField = page.getByLabel('6 haneli kod');
+  const codeField = page.getByLabel('6 haneli kod', { exact: true });
   await codeField.waitFor();
   await codeField.fill(await readLatestCode(email));
 };

@@ -44,6 +44,12 @@ export const addBreakOpportunities = text =>
     word.replace(/_+/g, '$&\u200b').replace(/@|\.(?=[^\d.])/g, '\u200b$&'),
   );
 
+/** Keeps an amount on one line with its unit: "20 ml", "SPF 50". */
+export const joinUnits = text =>
+  text.replace(/\d (?=(ml|mg|g|cm|MB)\b(?![çğıöşü]))|SPF (?=\d)/g, match =>
+    match.replace(' ', '\u00a0'),
+  );
+
 /** Returns a key for idempotent requests. It is unique per member, and not a secret. */
 export const createIdempotencyKey = () =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;

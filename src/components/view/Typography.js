@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { MAX_FONT_SCALE, palette, textStyles } from '../../styles/theme';
-import { addBreakOpportunities } from '../../utils/text';
+import { addBreakOpportunities, joinUnits } from '../../utils/text';
 
 /** `variant` is a key of `textStyles`, and `color` a key of `palette`. */
 const Typography = ({
@@ -10,21 +10,27 @@ const Typography = ({
   style,
   children,
   ...textProps
-}) => (
-  <Text
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
-    style={[
-      textStyles[variant],
-      { color: palette[color], textAlign: align },
-      style,
-    ]}
-    {...textProps}
-  >
-    {/* A copy of selectable text would include the zero-width spaces. */}
-    {typeof children === 'string' && !textProps.selectable
-      ? addBreakOpportunities(children)
-      : children}
-  </Text>
-);
+}) => {
+  // Neither the clipboard nor a screen reader gets the characters that control line breaks.
+  const content =
+    typeof children === 'string' && !textProps.selectable
+      ? addBreakOpportunities(joinUnits(children))
+      : children;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        textStyles[variant],
+        { color: palette[color], textAlign: align },
+        style,
+      ]}
+      aria-label={content === children ? undefined : children}
+      {...textProps}
+    >
+      {content}
+    </Text>
+  );
+};
 
 export default Typography;
