@@ -31,8 +31,25 @@ const waitUntilPressable = page =>
     return new Promise(resolve => setTimeout(resolve, remainingMs));
   }, DOUBLE_TAP_MS + 50);
 
+/** A script moves the toast, so Playwright's `animations` option does not finish its entrance. */
+const waitUntilToastStops = async page => {
+  let previousPositions = '';
+  const isUnchanged = async () => {
+    const positions = await page
+      .getByRole('alert')
+      .evaluateAll(elements =>
+        elements.map(element => element.getBoundingClientRect().top).join(),
+      );
+    const isSame = positions === previousPositions;
+    previousPositions = positions;
+    return isSame;
+  };
+  await expect.poll(isUnchanged, { intervals: [100] }).toBe(true);
+};
+
 const saveScreenshot = async (page, name, anchor) => {
   await page.evaluate(() => document.fonts.ready);
+  await waitUntilToastStops(page);
   await anchor?.evaluate(element =>
     element.scrollIntoView({ block: 'center' }),
   );
@@ -117,6 +134,8 @@ const saveFallbackScreenshots = async (page, name, pathPattern, startQuery) => {
 
   await page.unrouteAll({ behavior: 'wait' });
   await retryButton.click();
+  // Until the error is replaced, the absence of a progress bar does not mean that data loaded.
+  await expect(retryButton).toBeHidden();
 };
 
 /**
