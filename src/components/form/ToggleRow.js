@@ -3,6 +3,10 @@ import { palette } from '../../styles/theme';
 import ListRow from '../view/ListRow';
 
 const TRACK_COLORS = { false: palette.outline, true: palette.accent };
+const DISABLED_TRACK_COLORS = {
+  false: palette.divider,
+  true: palette.accentSoft,
+};
 
 const ToggleRow = ({ label, description, value, onChange, disabled }) => (
   <ListRow
@@ -14,7 +18,7 @@ const ToggleRow = ({ label, description, value, onChange, disabled }) => (
         value={value}
         onValueChange={onChange}
         disabled={disabled}
-        trackColor={TRACK_COLORS}
+        trackColor={disabled ? DISABLED_TRACK_COLORS : TRACK_COLORS}
         thumbColor={palette.surface}
         activeThumbColor={palette.surface}
       />

@@ -128,7 +128,7 @@ const ProductPickerSheet = ({
             title={t('search.picker.instruction')}
           />
         ) : (
-          <QueryContent query={query} placeholderShape="list">
+          <QueryContent query={query} placeholderShape="sheetList">
             {renderProducts}
           </QueryContent>
         )}

@@ -12,6 +12,13 @@ const SHAPES = {
     lineWidths: ['85%', '55%', '35%'],
   },
   list: { cardCount: 7, pictureSize: 40, lineWidths: ['60%', '35%'] },
+  // A sheet's rows have no card around them.
+  sheetList: {
+    cardCount: 7,
+    pictureSize: 44,
+    lineWidths: ['60%', '35%'],
+    padding: 'none',
+  },
   detail: {
     cardCount: 3,
     pictureSize: 0,
@@ -22,7 +29,7 @@ const SHAPES = {
 /** Grey blocks in the content's shape. `shape` is a key of SHAPES. */
 const LoadingPlaceholder = ({ shape = 'list' }) => {
   const { t } = useTranslation();
-  const { cardCount, pictureSize, lineWidths } = SHAPES[shape];
+  const { cardCount, pictureSize, lineWidths, padding } = SHAPES[shape];
   return (
     <Column
       gap="md"
@@ -31,7 +38,7 @@ const LoadingPlaceholder = ({ shape = 'list' }) => {
       aria-label={t('common.loading')}
     >
       {Array.from({ length: cardCount }, (_, cardIndex) => (
-        <Card key={cardIndex}>
+        <Card key={cardIndex} padding={padding}>
           <Row gap="md">
             {pictureSize > 0 && (
               <View

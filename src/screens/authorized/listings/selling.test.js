@@ -105,7 +105,9 @@ test('selecting all reaches more listings than one request takes', async () => {
     { applied_count: body.offer_ids.length, refusals: [] },
   ]);
   await renderApp({ screenName: 'ListingSelection' });
-  fireEvent.press(await screen.findByRole('button', { name: 'Tümünü seç' }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Tümünü seç', disabled: false }),
+  );
   await screen.findByText(/1001/);
   fireEvent.press(screen.getByRole('button', { name: 'Fiyat değiştir' }));
   fireEvent.changeText(screen.getByLabelText('Oran (%)'), '10');
@@ -155,4 +157,13 @@ test('resuming several listings asks for the notification permission', async () 
   await waitFor(() =>
     expect(notifications.requestPermission).toHaveBeenCalledTimes(1),
   );
+});
+
+test('Select all is disabled when no listing matches', async () => {
+  api.reply('GET /listings', buildListingPage([]));
+
+  await renderApp({ screenName: 'ListingSelection' });
+
+  await screen.findByText('Eşleşen ilan yok');
+  expect(screen.getByRole('button', { name: 'Tümünü seç' })).toBeDisabled();
 });

@@ -90,6 +90,7 @@ const ComparisonSheet = ({ offer, qty, onSelect, onClose }) => {
     >
       <PagedList
         query={query}
+        placeholderShape="sheetList"
         header={
           <Typography color="foregroundMuted">
             {t('offers.comparison.explanation')}

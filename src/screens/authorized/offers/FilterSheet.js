@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import SelectField from '../../../components/form/SelectField';
 import BottomSheet from '../../../components/modals/BottomSheet';
 import ActionButton from '../../../components/view/ActionButton';
 import Column from '../../../components/view/Column';
 import FilterChip from '../../../components/view/FilterChip';
+import FilterChipGroup from '../../../components/view/FilterChipGroup';
 import Row from '../../../components/view/Row';
 import Typography from '../../../components/view/Typography';
-import { spacing } from '../../../styles/theme';
 import ExpiryCalendarSheet from './ExpiryCalendarSheet';
 import useFilterDefinitions from './useFilterDefinitions';
 
@@ -30,9 +29,9 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
   };
 
   const renderChoices = (name, extraChip) => (
-    <Column gap="xs" role="radiogroup" aria-label={definitions[name].title}>
+    <Column gap="xs">
       <Typography variant="bodyStrong">{definitions[name].title}</Typography>
-      <View style={styles.choices}>
+      <FilterChipGroup aria-label={definitions[name].title}>
         {definitions[name].options.map(({ value, label }) => (
           <FilterChip
             key={label}
@@ -43,7 +42,7 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
           />
         ))}
         {extraChip}
-      </View>
+      </FilterChipGroup>
     </Column>
   );
 
@@ -101,9 +100,5 @@ const FilterSheet = ({ filters, onApply, onClose }) => {
     </BottomSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});
 
 export default FilterSheet;

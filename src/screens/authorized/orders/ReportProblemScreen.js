@@ -9,8 +9,8 @@ import DiscardGuard from '../../../components/modals/DiscardGuard';
 import ActionButton from '../../../components/view/ActionButton';
 import Column from '../../../components/view/Column';
 import FilterChip from '../../../components/view/FilterChip';
+import FilterChipGroup from '../../../components/view/FilterChipGroup';
 import QueryContent from '../../../components/view/QueryContent';
-import Row from '../../../components/view/Row';
 import ScreenLayout from '../../../components/view/ScreenLayout';
 import SectionHeading from '../../../components/view/SectionHeading';
 import { showSuccessToast } from '../../../components/view/ToastHost';
@@ -70,7 +70,7 @@ const ReportProblemScreen = ({ navigation, route }) => {
 
   const renderReasons = ({ field, fieldState }) => (
     <Column gap="xs">
-      <Row wrap role="radiogroup">
+      <FilterChipGroup>
         {REASONS.map(reason => (
           <FilterChip
             key={reason}
@@ -80,7 +80,7 @@ const ReportProblemScreen = ({ navigation, route }) => {
             onPress={() => field.onChange(reason)}
           />
         ))}
-      </Row>
+      </FilterChipGroup>
       <FieldMessage error={fieldState.error?.message} />
     </Column>
   );

@@ -57,6 +57,7 @@ const PastOrderSheet = ({ onClose }) => {
     >
       <PagedList
         query={query}
+        placeholderShape="sheetList"
         renderItem={renderOrder}
         emptyState={
           <EmptyState

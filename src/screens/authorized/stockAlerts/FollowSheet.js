@@ -133,7 +133,7 @@ const FollowSheet = ({ products, onClose }) => {
     <FollowForm products={products} maxPrices={query.data} onClose={onClose} />
   ) : (
     <BottomSheet title={t('stockAlerts.sheet.title')} onClose={onClose}>
-      <QueryFallback query={query} placeholderShape="list" />
+      <QueryFallback query={query} placeholderShape="sheetList" />
     </BottomSheet>
   );
 };

@@ -37,6 +37,7 @@ const OrderPickerSheet = ({ onSelect, onClose }) => {
       <SegmentedTabs options={sides} value={side} onChange={setSide} />
       <PagedList
         query={query}
+        placeholderShape="sheetList"
         renderItem={renderOrder}
         emptyState={
           <EmptyState

@@ -6,8 +6,8 @@ import SearchField from '../../../components/form/SearchField';
 import Column from '../../../components/view/Column';
 import EmptyState from '../../../components/view/EmptyState';
 import FilterChip from '../../../components/view/FilterChip';
+import FilterChipGroup from '../../../components/view/FilterChipGroup';
 import PagedList from '../../../components/view/PagedList';
-import Row from '../../../components/view/Row';
 import { palette } from '../../../styles/theme';
 import ThreadCard from './ThreadCard';
 
@@ -29,7 +29,7 @@ const SupportInbox = () => {
         onSearch={setSearchText}
         style={styles.search}
       />
-      <Row wrap role="radiogroup">
+      <FilterChipGroup>
         {QUEUES.map(name => (
           <FilterChip
             key={name}
@@ -39,7 +39,7 @@ const SupportInbox = () => {
             onPress={() => setQueue(name)}
           />
         ))}
-      </Row>
+      </FilterChipGroup>
     </Column>
   );
   const emptyState = searchText ? (

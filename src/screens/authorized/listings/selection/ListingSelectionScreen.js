@@ -22,6 +22,7 @@ const ListingSelectionScreen = ({ navigation, route }) => {
   const query = useListingsQuery(filter);
   const loadIds = useLoadListingIds();
   const count = selectedIds.length;
+  const hasListings = query.data?.pages[0].items.length > 0;
 
   const handleToggle = useCallback(
     ({ id }) =>
@@ -61,7 +62,7 @@ const ListingSelectionScreen = ({ navigation, route }) => {
       <LinkButton
         requiresNetwork
         label={t('listings.selection.all')}
-        disabled={loadIds.isPending}
+        disabled={!hasListings || loadIds.isPending}
         onPress={() => loadIds.mutate(filter, { onSuccess: setSelectedIds })}
       />
     );

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import FormTextField from '../../../../components/form/FormTextField';
 import ConfirmationSheet from '../../../../components/modals/ConfirmationSheet';
 import FilterChip from '../../../../components/view/FilterChip';
+import FilterChipGroup from '../../../../components/view/FilterChipGroup';
 import useValidatedForm from '../../../../hooks/useValidatedForm';
-import { spacing } from '../../../../styles/theme';
 import { createReasonSchema } from './reasonForm';
 
 /**
@@ -58,9 +57,7 @@ const ReasonSheet = ({
       {...sheetProps}
     >
       {children}
-      <View role="radiogroup" style={styles.templates}>
-        {templateNames.map(renderTemplate)}
-      </View>
+      <FilterChipGroup>{templateNames.map(renderTemplate)}</FilterChipGroup>
       <FormTextField
         control={form.control}
         name="reason"
@@ -71,9 +68,5 @@ const ReasonSheet = ({
     </ConfirmationSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  templates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});
 
 export default ReasonSheet;
