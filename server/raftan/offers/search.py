@@ -44,15 +44,14 @@ class OfferSearchPage(Page[OfferSummary]):
 
 
 def collect_filters(search: OfferSearch) -> dict[str, object]:
-    """Return the values of the filters that are set, by their key in FILTER_CONDITIONS."""
-    filters = {
+    """Return the parameters of FILTERED_IDS. None turns a filter off."""
+    return {
         "gtin": normalize_gtin(search.gtin or search.text or ""),
         "city": search.city,
         "category": search.category,
         "expiry_after": search.expiry_after,
-        "min_discount_tenths": (search.min_discount_percent or 0) * 10,
+        "min_discount_tenths": (search.min_discount_percent or 0) * 10 or None,
     }
-    return {name: value for name, value in filters.items() if value}
 
 
 def match_text(text: str, search: OfferSearch) -> NameMatch | None:
@@ -77,13 +76,13 @@ def load_page(
     can_sort_products = match is not None and match.product_count <= MAX_SORTED_PRODUCT_COUNT
     sort = search.sort
     if sort is OfferSort.RELEVANCE and not can_sort_products:
-        sort = OfferSort.PRICE if "gtin" in filters else OfferSort.NEWEST
+        sort = OfferSort.PRICE if filters["gtin"] else OfferSort.NEWEST
     plan = choose_text_plan(match)
-    queries = build_search_queries(tuple(filters), plan, sort)
+    queries = build_search_queries(plan, sort)
     summaries = queries.summaries
     # Price follows the kind of product, so a walk of the price index can pass most other offers.
     if sort is OfferSort.PRICE and can_sort_products and not search.city:
-        summaries = select_cheapest_offers(tuple(filters), search.cursor)
+        summaries = select_cheapest_offers(search.cursor)
 
     parameters = filters | (match.parameters if match else {})
     summary_page = summaries.load_page(search.cursor, search.limit, **parameters)
@@ -103,7 +102,7 @@ def load_page(
 
 def search_offers(search: OfferSearch) -> OfferSearchPage:
     filters = collect_filters(search)
-    if not search.text or "gtin" in filters:
+    if not search.text or filters["gtin"]:
         return load_page(search, filters, None)
     if match := match_text(search.text, search):
         return load_page(search, filters, match)

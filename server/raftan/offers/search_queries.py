@@ -5,7 +5,7 @@ from enum import Enum, StrEnum, auto
 from functools import cache, lru_cache
 from uuid import UUID
 
-from sqlalchemy import Select, any_, bindparam, func, select, true, tuple_
+from sqlalchemy import Date, Integer, Select, Text, any_, bindparam, func, select, true, tuple_
 
 from raftan.catalog.search import CATEGORY, NAME_CONDITION, NAME_RANK
 from raftan.models.catalog import Product
@@ -40,15 +40,21 @@ class SearchQueries:
     result_count: Select[int]
 
 
-# By the name of the parameter that each condition binds.
-FILTER_CONDITIONS = {
-    "gtin": Offer.product_id
-    == select(Product.id).where(Product.gtin == bindparam("gtin")).scalar_subquery(),
-    "city": Offer.seller_city == bindparam("city"),
-    "category": Offer.category == CATEGORY,
-    "expiry_after": Offer.expiry_date > bindparam("expiry_after"),
-    "min_discount_tenths": Offer.best_discount_tenths >= bindparam("min_discount_tenths"),
-}
+GTIN = bindparam("gtin", type_=Text)
+CITY = bindparam("city", type_=Text)
+EXPIRY_AFTER = bindparam("expiry_after", type_=Date)
+MIN_DISCOUNT = bindparam("min_discount_tenths", type_=Integer)
+GTIN_PRODUCT_ID = select(Product.id).where(Product.gtin == GTIN).correlate(None).scalar_subquery()
+
+# PostgreSQL removes the condition of a null parameter before it plans.
+FILTERED_IDS = select(Offer.id).where(
+    IS_ACTIVE,
+    GTIN.is_(None) | (Offer.product_id == GTIN_PRODUCT_ID),
+    CITY.is_(None) | (Offer.seller_city == CITY),
+    CATEGORY.is_(None) | (Offer.category == CATEGORY),
+    EXPIRY_AFTER.is_(None) | (Offer.expiry_date > EXPIRY_AFTER),
+    MIN_DISCOUNT.is_(None) | (Offer.best_discount_tenths >= MIN_DISCOUNT),
+)
 
 SORT_COLUMNS = {
     OfferSort.PRICE: Offer.best_unit_price_kurus,
@@ -60,29 +66,23 @@ SORT_COLUMNS = {
 PRICE_KEY = (Offer.best_unit_price_kurus, Offer.id)
 
 
-def select_filtered_ids(filter_names: tuple[str, ...]) -> Select[UUID]:
-    return select(Offer.id).where(IS_ACTIVE, *(FILTER_CONDITIONS[name] for name in filter_names))
-
-
 def select_summaries(offer_ids: Select[UUID]) -> Select[OfferSummary]:
     return offer_ids.with_only_columns(SUMMARY_COLUMN, maintain_column_froms=True)
 
 
-def restrict_to_products(offer_ids: Select[UUID], product_ids: Select[UUID]) -> Select[UUID]:
+def restrict_to_products(product_ids: Select[UUID]) -> Select[UUID]:
     """An array makes the planner use the product index, where a join might not."""
-    return offer_ids.where(Offer.product_id == any_(func.array(product_ids.scalar_subquery())))
+    return FILTERED_IDS.where(Offer.product_id == any_(func.array(product_ids.scalar_subquery())))
 
 
 @cache
-def build_search_queries(
-    filter_names: tuple[str, ...], plan: TextPlan, sort: OfferSort
-) -> SearchQueries:
+def build_search_queries(plan: TextPlan, sort: OfferSort) -> SearchQueries:
     """Building a statement takes longer than running it, so each combination is built once."""
-    filtered_ids = matching_ids = select_filtered_ids(filter_names)
+    matching_ids = FILTERED_IDS
     if plan is TextPlan.BY_PRODUCT:
-        matching_ids = restrict_to_products(filtered_ids, select(Product.id).where(NAME_CONDITION))
+        matching_ids = restrict_to_products(select(Product.id).where(NAME_CONDITION))
     elif plan is TextPlan.JOIN:
-        matching_ids = filtered_ids.join(Offer.product).where(NAME_CONDITION)
+        matching_ids = FILTERED_IDS.join(Offer.product).where(NAME_CONDITION)
     capped_ids = matching_ids.limit(MAX_RESULT_COUNT + 1).subquery()
     result_count = select(func.count()).select_from(capped_ids)
 
@@ -95,22 +95,19 @@ def build_search_queries(
     # With the products sorted first, only the offers of the first few are read.
     product_key = [NAME_RANK.label("rank"), Product.search_name, Product.id]
     products = select(*product_key).where(NAME_CONDITION).order_by(*product_key).subquery()
-    ranked_ids = filtered_ids.join(products, Offer.product_id == products.c.id)
+    ranked_ids = FILTERED_IDS.join(products, Offer.product_id == products.c.id)
     summaries = KeysetQuery(select_summaries(ranked_ids), [*products.c, *PRICE_KEY])
     return SearchQueries(summaries, result_count)
 
 
 @lru_cache
-def select_cheapest_offers(
-    filter_names: tuple[str, ...], cursor: str | None
-) -> KeysetQuery[OfferSummary]:
+def select_cheapest_offers(cursor: str | None) -> KeysetQuery[OfferSummary]:
     """Select the offers of the products that can appear on the next page of the price order.
 
     The n cheapest offers belong to the n products with the cheapest first offers. The cache
     serves first pages, and is bounded because `cursor` is part of its key.
     """
-    filtered_ids = select_filtered_ids(filter_names)
-    remaining_offers = filtered_ids.with_only_columns(*PRICE_KEY)
+    remaining_offers = FILTERED_IDS.with_only_columns(*PRICE_KEY)
     if cursor is not None:
         key = tuple_(*PRICE_KEY)
         remaining_offers = remaining_offers.where(key > parse_cursor(key, cursor))
@@ -126,4 +123,4 @@ def select_cheapest_offers(
     product_ids = (
         select(products.c.id).join(first_offer, true()).order_by(*first_offer.c).limit(ROW_LIMIT)
     )
-    return KeysetQuery(select_summaries(restrict_to_products(filtered_ids, product_ids)), PRICE_KEY)
+    return KeysetQuery(select_summaries(restrict_to_products(product_ids)), PRICE_KEY)
