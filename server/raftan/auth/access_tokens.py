@@ -42,7 +42,7 @@ def create_access_token(auth_session: AuthSession) -> str:
 
 
 def find_session_member(session_id: UUID, subject: str) -> Member | None:
-    """This is a request's first statement, so it is repeated if the pooled connection was dead."""
+    """Retry once after a disconnect, which is safe for a request's first statement."""
     parameters = {"session_id": session_id, "subject": subject}
     try:
         return session.scalar(SESSION_MEMBER_QUERY, parameters)

@@ -76,18 +76,19 @@ STARTS_WITH_TEXT = func.starts_with(Product.search_name, bindparam("first_word",
 NAME_RANK = case((HAS_WHOLE_WORDS, 0), else_=2) + case((STARTS_WITH_TEXT, 0), else_=1)
 
 
-def count_products(condition: ColumnElement[bool]) -> Select[int]:
+def select_product_count(condition: ColumnElement[bool]) -> Select[int]:
     products = select(Product.id).where(condition).limit(bindparam("max_count"))
     return select(func.count()).select_from(products.subquery())
 
 
 WORDS = func.normalize_words(bindparam("text"), type_=Text)
 WORDS_QUERY = select(WORDS)
-MATCH_COUNT_QUERY = count_products(NAME_CONDITION)
+MATCH_COUNT_QUERY = select_product_count(NAME_CONDITION)
 # Saves a round trip: "agiz suyu" becomes the tsquery "agiz:* & suyu:*" in the same statement.
 WORD_PREFIXES = func.replace(func.nullif(WORDS, ""), " ", ":* & ", type_=Text) + ":*"
 WORDS_AND_COUNT_QUERY = select(
-    WORDS, count_products(build_tsquery_condition(WORD_PREFIXES) & IS_IN_SCOPE).scalar_subquery()
+    WORDS,
+    select_product_count(build_tsquery_condition(WORD_PREFIXES) & IS_IN_SCOPE).scalar_subquery(),
 )
 PRODUCTS_QUERY = (
     select(Product)

@@ -45,12 +45,13 @@ class OfferSearchPage(Page[OfferSummary]):
 
 def collect_filters(search: OfferSearch) -> dict[str, object]:
     """Return the parameters of FILTERED_IDS. None turns a filter off."""
+    percent = search.min_discount_percent
     return {
         "gtin": normalize_gtin(search.gtin or search.text or ""),
         "city": search.city,
         "category": search.category,
         "expiry_after": search.expiry_after,
-        "min_discount_tenths": (search.min_discount_percent or 0) * 10 or None,
+        "min_discount_tenths": percent * 10 if percent else None,
     }
 
 
@@ -58,7 +59,7 @@ def match_text(text: str, search: OfferSearch) -> NameMatch | None:
     """Count only as many products as the choice of plan depends on."""
     sorts_products = search.sort in (OfferSort.RELEVANCE, OfferSort.PRICE)
     max_count = MAX_SORTED_PRODUCT_COUNT if sorts_products else MAX_NARROW_PRODUCT_COUNT
-    # Restricted products have no offers. Counting them would select a walk that finds nothing.
+    # Restricted products have no offers. Counting them would select a full index scan.
     return match_names(
         text, category=search.category, includes_restricted=False, max_count=max_count + 1
     )
@@ -80,7 +81,7 @@ def load_page(
     plan = choose_text_plan(match)
     queries = build_search_queries(plan, sort)
     summaries = queries.summaries
-    # Price follows the kind of product, so a walk of the price index can pass most other offers.
+    # Price follows the kind of product, so a scan of the price index can read most other offers.
     if sort is OfferSort.PRICE and can_sort_products and not search.city:
         summaries = select_cheapest_offers(search.cursor)
 

@@ -30,7 +30,7 @@ class TextPlan(Enum):
     NO_TEXT = auto()
     # Read the offers of every matching product, and sort them.
     BY_PRODUCT = auto()
-    # Leave the order to the planner, which usually walks the index of the sort order.
+    # Leave the order to the planner, which usually scans the index of the sort order.
     JOIN = auto()
 
 

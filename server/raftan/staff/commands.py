@@ -47,7 +47,7 @@ def revoke_staff_account(email: str) -> None:
     member.role = MemberRole.MEMBER
     member.status = MemberStatus.PENDING
     delete_auth_sessions(AuthSession.member_id == member.id)
-    # An agent's notifications lead to the console.
+    # An agent's notifications link to the staff console.
     session.execute(delete(Notification).filter_by(member_id=member.id))
     session.commit()
     click.echo(f"{email} is no longer a staff account")

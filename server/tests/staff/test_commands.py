@@ -1,7 +1,11 @@
 import pytest
 
 from dev.factories import MemberFactory, PharmacyFactory, StaffFactory
+from raftan.database import session
 from raftan.models.members import Member
+from raftan.models.notifications import Notification
+from raftan.notifications.outbox import notify_member
+from raftan.support.messages import MEMBER_WROTE
 from tests.support.database import list_rows, reload_row
 
 
@@ -61,6 +65,16 @@ def test_revoked_agent_cannot_open_the_console_after_signing_in(revoke_staff, cr
     revoke_staff(agent.email)
 
     assert create_client(agent).get("/staff/counts").status_code == 403
+
+
+def test_revoking_deletes_the_agents_notifications(revoke_staff):
+    agent = StaffFactory()
+    notify_member(agent, MEMBER_WROTE)
+    session.commit()
+
+    revoke_staff(agent.email)
+
+    assert list_rows(Notification) == []
 
 
 def test_revoking_leaves_a_pharmacist_unchanged(revoke_staff):
